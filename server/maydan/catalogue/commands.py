@@ -1,0 +1,25 @@
+from pathlib import Path
+from typing import Annotated
+
+import typer
+
+from maydan.catalogue.files import BUNDLED_CATALOGUE_DIRECTORY, CatalogueFileError, read_catalogue
+from maydan.catalogue.importer import import_catalogue
+from maydan.core.commands import exit_with_error, run_command
+
+commands = typer.Typer(help="Manage the service catalogue.", no_args_is_help=True)
+
+
+@commands.command("import")
+def import_files(
+    directory: Annotated[
+        Path, typer.Argument(exists=True, file_okay=False, show_default="the bundled catalogue")
+    ] = BUNDLED_CATALOGUE_DIRECTORY,
+) -> None:
+    """Load one YAML file per department, all or nothing. A service that is absent becomes inactive."""
+    try:
+        departments = read_catalogue(directory)
+    except CatalogueFileError as error:
+        exit_with_error(str(error))
+    service_count = run_command(lambda session, _: import_catalogue(session, departments))
+    typer.echo(f"Imported {service_count} services in {len(departments)} departments.")

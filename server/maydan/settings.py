@@ -1,0 +1,71 @@
+"""Settings, read from environment variables. A missing required setting stops start-up and is named."""
+
+from typing import Annotated, Literal
+
+from pydantic import AfterValidator, BaseModel, Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import URL, make_url
+
+BaseUrl = Annotated[str, Field(pattern=r"^https?://"), AfterValidator(lambda url: url.rstrip("/"))]
+
+
+class IdentityProviderSettings(BaseModel):
+    client_ids: list[str] = Field(min_length=1)
+    issuers: list[str]
+    jwks_url: str
+
+
+class GoogleSettings(IdentityProviderSettings):
+    issuers: list[str] = ["https://accounts.google.com", "accounts.google.com"]
+    jwks_url: str = "https://www.googleapis.com/oauth2/v3/certs"
+
+
+class AppleSettings(IdentityProviderSettings):
+    issuers: list[str] = ["https://appleid.apple.com"]
+    jwks_url: str = "https://appleid.apple.com/auth/keys"
+
+
+class SmtpSettings(BaseModel):
+    host: str
+    port: int = 587
+    security: Literal["starttls", "tls", "none"] = "starttls"
+    username: str | None = None
+    password: SecretStr | None = None
+    sender: str
+
+
+class SmsSettings(BaseModel):
+    url: BaseUrl
+    username: str
+    password: SecretStr
+    sender: str = "Maydan"
+    country_codes: list[int] = [974]
+
+
+class GatewaySettings(BaseModel):
+    url: BaseUrl
+    secret: SecretStr = Field(min_length=32)
+
+
+class DatabaseSettings(BaseSettings):
+    """The subset that migrations and the CLI need."""
+
+    model_config = SettingsConfigDict(env_nested_delimiter="__", hide_input_in_errors=True)
+
+    database_url: str
+
+    @property
+    def async_database_url(self) -> URL:
+        return make_url(self.database_url).set(drivername="postgresql+asyncpg")
+
+
+class Settings(DatabaseSettings):
+    public_url: BaseUrl
+    secret_key: SecretStr = Field(min_length=32)
+    celery_broker_url: str
+    storage_url: str
+    google: GoogleSettings
+    apple: AppleSettings
+    smtp: SmtpSettings
+    sms: SmsSettings
+    payment_gateway: GatewaySettings
