@@ -1,0 +1,92 @@
+"""Access tokens and rotating refresh tokens."""
+
+import hashlib
+import secrets
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from maydan.accounts.models import AuthSession, RefreshToken, User
+from maydan.accounts.schemas import TokenPair
+from maydan.core.clock import get_now
+from maydan.core.errors import UnauthorizedError
+from maydan.settings import Settings
+
+ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
+SESSION_IDLE_LIFETIME = timedelta(days=30)
+REFRESH_RETRY_WINDOW = timedelta(seconds=60)
+_ALGORITHM = "HS256"
+
+
+async def create_auth_session(session: AsyncSession, settings: Settings, user: User) -> TokenPair:
+    auth_session = AuthSession(user_id=user.id, expires_at=get_now() + SESSION_IDLE_LIFETIME)
+    session.add(auth_session)
+    await session.flush()
+    return _issue_tokens(session, settings, auth_session)
+
+
+async def rotate_refresh_token(session: AsyncSession, settings: Settings, refresh_token: str) -> TokenPair:
+    """Issue new tokens. Reuse after `REFRESH_RETRY_WINDOW` indicates theft and revokes the session."""
+    now = get_now()
+    token_hash = _hash_token(refresh_token)
+    auth_session = await session.scalar(
+        select(AuthSession)
+        .join(RefreshToken)
+        .where(RefreshToken.token_hash == token_hash, AuthSession.expires_at > now)
+        .with_for_update(of=AuthSession)
+    )
+    if auth_session is None:
+        raise UnauthorizedError("session_expired", "refreshToken is unknown, revoked or expired")
+    stored_token = await session.get_one(RefreshToken, token_hash)
+    stored_token.used_at = stored_token.used_at or now
+    if now - stored_token.used_at > REFRESH_RETRY_WINDOW:
+        await revoke_auth_session(session, auth_session.id)
+        await session.commit()
+        raise UnauthorizedError("session_expired", "refreshToken was reused; the session is revoked")
+    auth_session.expires_at = now + SESSION_IDLE_LIFETIME
+    return _issue_tokens(session, settings, auth_session)
+
+
+async def revoke_auth_session(session: AsyncSession, auth_session_id: UUID) -> None:
+    await session.execute(delete(AuthSession).where(AuthSession.id == auth_session_id))
+
+
+def decode_access_token(settings: Settings, access_token: str) -> UUID:
+    """Return the id of the `AuthSession` that `access_token` belongs to."""
+    try:
+        claims = jwt.decode(
+            access_token, _load_signing_key(settings), [_ALGORITHM], {"require": ["exp", "sid"]}
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError("session_expired", "access token is invalid or expired") from error
+    return UUID(claims["sid"])
+
+
+async def get_session_user(session: AsyncSession, auth_session_id: UUID) -> User:
+    user = await session.scalar(select(User).join(AuthSession).where(AuthSession.id == auth_session_id))
+    if user is None:
+        raise UnauthorizedError("session_expired", f"auth_session_id={auth_session_id} is revoked")
+    return user
+
+
+def _issue_tokens(session: AsyncSession, settings: Settings, auth_session: AuthSession) -> TokenPair:
+    refresh_token = secrets.token_urlsafe(32)
+    session.add(RefreshToken(token_hash=_hash_token(refresh_token), auth_session_id=auth_session.id))
+    claims = {
+        "sub": str(auth_session.user_id),
+        "sid": str(auth_session.id),
+        "exp": get_now() + ACCESS_TOKEN_LIFETIME,
+    }
+    access_token = jwt.encode(claims, _load_signing_key(settings), _ALGORITHM)
+    return TokenPair(access_token=access_token, refresh_token=refresh_token)
+
+
+def _hash_token(token: str) -> str:
+    return hashlib.sha256(token.encode()).hexdigest()
+
+
+def _load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), _ALGORITHM)

@@ -1,0 +1,75 @@
+"""Staff invitations. An invitation binds once, to a sign-in with that verified e-mail address."""
+
+from datetime import timedelta
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from maydan.accounts.models import Role, StaffInvitation, User
+from maydan.accounts.profile import parse_email
+from maydan.catalogue.models import Department
+from maydan.core.clock import get_now
+from maydan.core.errors import ConflictError, NotFoundError, UnprocessableError
+
+INVITATION_LIFETIME = timedelta(days=7)
+
+
+async def invite_staff(
+    session: AsyncSession, email: str, full_name: str, role: Role, department_code: str | None
+) -> StaffInvitation:
+    """Create an invitation, or replace one that has not bound yet."""
+    normalized_email = parse_email(email.strip()).lower()
+    if not normalized_email:
+        raise UnprocessableError("invalid_invitation", f"email={email} is not an e-mail address")
+    if role is Role.APPLICANT:
+        raise UnprocessableError("invalid_invitation", "role must be reviewer or editor")
+    if (role is Role.REVIEWER) != (department_code is not None):
+        raise UnprocessableError("invalid_invitation", "a reviewer requires a department; an editor has none")
+    existing_invitation = await session.get(StaffInvitation, normalized_email, with_for_update=True)
+    if existing_invitation is not None and existing_invitation.user_id is not None:
+        raise ConflictError("already_staff", f"email={email} is already staff; remove the member first")
+    department = await _get_department(session, department_code) if department_code is not None else None
+    return await session.merge(
+        StaffInvitation(
+            email=normalized_email,
+            full_name=full_name,
+            role=role,
+            department_id=department.id if department else None,
+            expires_at=get_now() + INVITATION_LIFETIME,
+        )
+    )
+
+
+async def bind_invitation(session: AsyncSession, user: User, verified_email: str) -> None:
+    invitation = await session.get(StaffInvitation, verified_email.lower(), with_for_update=True)
+    if invitation is None or invitation.user_id is not None or invitation.expires_at <= get_now():
+        return
+    invitation.user_id = user.id
+    user.role = invitation.role
+    user.department_id = invitation.department_id
+    user.full_name = invitation.full_name
+
+
+async def list_staff(session: AsyncSession) -> list[tuple[StaffInvitation, str | None]]:
+    """Return each invitation with its department's code."""
+    statement = select(StaffInvitation, Department.code).outerjoin(Department).order_by(StaffInvitation.email)
+    return [(invitation, department_code) for invitation, department_code in await session.execute(statement)]
+
+
+async def remove_staff(session: AsyncSession, email: str) -> None:
+    """Delete the invitation. An account that it bound to becomes an applicant."""
+    invitation = await session.get(StaffInvitation, email.strip().lower(), with_for_update=True)
+    if invitation is None:
+        raise NotFoundError("staff member", email)
+    if invitation.user_id is not None:
+        user = await session.get_one(User, invitation.user_id)
+        user.role = Role.APPLICANT
+        user.department_id = None
+    await session.delete(invitation)
+
+
+async def _get_department(session: AsyncSession, department_code: str) -> Department:
+    department = await session.scalar(select(Department).where(Department.code == department_code.upper()))
+    if department is None:
+        raise NotFoundError("department", department_code)
+    return department

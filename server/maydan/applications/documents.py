@@ -1,0 +1,109 @@
+"""Upload, removal and download of an application's documents."""
+
+from pathlib import PurePosixPath
+from typing import BinaryIO
+from urllib.parse import unquote
+from uuid import UUID
+
+from anyio import to_thread
+from sqlalchemy import ColumnElement, and_, any_, delete, exists, or_, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from maydan.accounts.models import User
+from maydan.applications.models import Application, Document, Submission
+from maydan.applications.queries import get_application, get_definition, is_owned_by, is_reviewable_by
+from maydan.applications.transitions import require_editable
+from maydan.catalogue.definitions import DocDef
+from maydan.core.clock import get_now
+from maydan.core.errors import FieldErrorCode, InvalidFieldsError, NotFoundError, UnprocessableError
+from maydan.core.storage import FileStorage
+from maydan.core.text import normalize_text
+from maydan.core.uploads import MimeType, inspect_file
+
+_BYTES_PER_MB = 1024 * 1024
+_MAX_FILE_STEM_LENGTH = 100
+_FILE_EXTENSIONS: dict[MimeType, str] = {"application/pdf": ".pdf", "image/jpeg": ".jpg", "image/png": ".png"}
+
+
+async def get_upload_slots(session: AsyncSession, user: User, application_id: UUID) -> list[DocDef]:
+    """Authorize an upload before its body is read, and release the connection for the transfer."""
+    application = await get_application(session, application_id, is_owned_by(user))
+    require_editable(application)
+    definition = await get_definition(session, application)
+    await session.commit()
+    return definition.required_docs
+
+
+def get_slot(slots: list[DocDef], doc_key: str) -> DocDef:
+    slot = next((slot for slot in slots if slot.key == doc_key), None)
+    if slot is None:
+        raise InvalidFieldsError({"docKey": FieldErrorCode.INVALID})
+    return slot
+
+
+async def upload_document(
+    session: AsyncSession,
+    storage: FileStorage,
+    user: User,
+    application_id: UUID,
+    slot: DocDef,
+    file_name: str,
+    source: BinaryIO,
+) -> Document:
+    """Store the bytes, then replace the slot's document. A failure keeps the previous document."""
+    inspected_file = await to_thread.run_sync(inspect_file, source, slot.max_mb * _BYTES_PER_MB)
+    if inspected_file.mime not in slot.mime_types:
+        raise UnprocessableError(
+            "file_type_not_allowed", f"mime={inspected_file.mime} is not allowed for docKey={slot.key}"
+        )
+    storage_key = await storage.store_file("documents", inspected_file.content)
+    await clear_slot(session, user, application_id, slot.key)
+    document = Document(
+        application_id=application_id,
+        doc_key=slot.key,
+        storage_key=storage_key,
+        file_name=_normalize_file_name(file_name, inspected_file.mime),
+        mime=inspected_file.mime,
+        size_bytes=inspected_file.size_bytes,
+    )
+    session.add(document)
+    await session.flush()
+    return document
+
+
+async def clear_slot(session: AsyncSession, user: User, application_id: UUID, doc_key: str) -> None:
+    """Lock the application and detach the slot's document. One that was never submitted is deleted."""
+    application = await get_application(session, application_id, is_owned_by(user), lock=True)
+    require_editable(application)
+    application.updated_at = get_now()
+    in_slot = and_(
+        Document.application_id == application_id, Document.doc_key == doc_key, Document.is_current
+    )
+    await session.execute(delete(Document).where(in_slot, ~_is_submitted()))
+    await session.execute(update(Document).where(in_slot).values(is_current=False))
+
+
+async def get_document(session: AsyncSession, user: User, document_id: UUID) -> Document:
+    """The applicant reads every own document; the department's reviewers read the submitted ones."""
+    document = await session.scalar(
+        select(Document)
+        .join(Application)
+        .where(
+            Document.id == document_id, or_(is_owned_by(user), and_(is_reviewable_by(user), _is_submitted()))
+        )
+    )
+    if document is None:
+        raise NotFoundError("document", document_id)
+    return document
+
+
+def _is_submitted() -> ColumnElement[bool]:
+    return exists().where(
+        Submission.application_id == Document.application_id, Document.id == any_(Submission.document_ids)
+    )
+
+
+def _normalize_file_name(file_name: str, mime: MimeType) -> str:
+    """Decode the name, which React Native percent-encodes, and give it the extension of its real type."""
+    stem = PurePosixPath(normalize_text(unquote(file_name)).replace("\\", "/")).stem
+    return (stem[:_MAX_FILE_STEM_LENGTH] or "document") + _FILE_EXTENSIONS[mime]

@@ -1,0 +1,56 @@
+from http import HTTPStatus
+from uuid import UUID
+
+from fastapi import APIRouter, Request
+from fastapi.responses import StreamingResponse
+
+from maydan.accounts.dependencies import CurrentUser
+from maydan.applications import documents
+from maydan.applications.schemas import DocumentResponse
+from maydan.catalogue.definitions import Key
+from maydan.core.dependencies import AppResources, DatabaseSession
+from maydan.core.downloads import get_download_headers
+from maydan.core.multipart import describe_upload, read_upload
+
+router = APIRouter(tags=["documents"])
+
+
+@router.post("/applications/{application_id}/documents", openapi_extra=describe_upload("docKey"))
+async def upload_document(
+    request: Request,
+    session: DatabaseSession,
+    resources: AppResources,
+    user: CurrentUser,
+    application_id: UUID,
+) -> DocumentResponse:
+    """Replace the document of the slot `docKey`. Type and size are measured; declared values are ignored."""
+    slots = await documents.get_upload_slots(session, user, application_id)
+    async with read_upload(request) as upload:
+        slot = documents.get_slot(slots, upload.fields.get("docKey", ""))
+        document = await documents.upload_document(
+            session, resources.storage, user, application_id, slot, upload.file_name, upload.content
+        )
+    return DocumentResponse.model_validate(document)
+
+
+@router.delete("/applications/{application_id}/documents/{doc_key}", status_code=HTTPStatus.NO_CONTENT)
+async def remove_document(
+    session: DatabaseSession, user: CurrentUser, application_id: UUID, doc_key: Key
+) -> None:
+    await documents.clear_slot(session, user, application_id, doc_key)
+
+
+@router.get(
+    "/documents/{document_id}/file",
+    response_class=StreamingResponse,
+    responses={200: {"content": {"application/pdf": {}, "image/jpeg": {}, "image/png": {}}}},
+)
+async def download_document(
+    session: DatabaseSession, resources: AppResources, user: CurrentUser, document_id: UUID
+) -> StreamingResponse:
+    document = await documents.get_document(session, user, document_id)
+    return StreamingResponse(
+        resources.storage.read_chunks(document.storage_key),
+        media_type=document.mime,
+        headers=get_download_headers(document.file_name),
+    )

@@ -1,0 +1,59 @@
+"""The applicant's lists and counts."""
+
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from maydan.accounts.models import User
+from maydan.applications.models import Application, ApplicationStatus
+from maydan.applications.queries import is_owned_by
+from maydan.applications.schemas import ActionCounts, ApplicationFields, ApplicationFilter, ApplicationSummary
+from maydan.catalogue.models import Service
+from maydan.core.pagination import Keyset, Page, PageRequest
+from maydan.licences.models import Licence
+
+_FILTER_STATUSES = {
+    ApplicationFilter.NEEDS_ACTION: (ApplicationStatus.RETURNED, ApplicationStatus.AWAITING_PAYMENT),
+    ApplicationFilter.DRAFTS: (ApplicationStatus.DRAFT,),
+    ApplicationFilter.IN_PROGRESS: (ApplicationStatus.SUBMITTED, ApplicationStatus.UNDER_REVIEW),
+    ApplicationFilter.ISSUED: (ApplicationStatus.ISSUED,),
+    ApplicationFilter.CLOSED: (ApplicationStatus.REJECTED, ApplicationStatus.WITHDRAWN),
+}
+_LAST_UPDATED_FIRST = Keyset(Application.updated_at, Application.id, "descending")
+
+SUMMARY_COLUMNS = (
+    *(Application.__table__.columns[name] for name in ApplicationFields.model_fields),
+    Service.name_ar.label("service_name_ar"),
+    Service.name_en.label("service_name_en"),
+)
+_SELECT_SUMMARIES = (
+    select(*SUMMARY_COLUMNS, Licence.valid_to.label("licence_valid_to"))
+    .join_from(Application, Service)
+    .outerjoin(Licence, Licence.application_id == Application.id)
+)
+
+
+async def list_applications(
+    session: AsyncSession,
+    user: User,
+    application_filter: ApplicationFilter,
+    service_id: UUID | None,
+    page_request: PageRequest,
+) -> Page[ApplicationSummary]:
+    statement = _SELECT_SUMMARIES.where(is_owned_by(user))
+    if application_filter is not ApplicationFilter.ALL:
+        statement = statement.where(Application.status.in_(_FILTER_STATUSES[application_filter]))
+    if service_id is not None:
+        statement = statement.where(Application.service_id == service_id)
+    return await _LAST_UPDATED_FIRST.fetch_page(session, statement, ApplicationSummary, page_request)
+
+
+async def count_actions(session: AsyncSession, user: User) -> ActionCounts:
+    statement = select(
+        func.count().filter(Application.status == ApplicationStatus.RETURNED).label("returned_count"),
+        func.count()
+        .filter(Application.status == ApplicationStatus.AWAITING_PAYMENT)
+        .label("awaiting_payment_count"),
+    ).where(is_owned_by(user))
+    return ActionCounts.model_validate((await session.execute(statement)).one())

@@ -1,0 +1,89 @@
+"""Delivers outbox rows at least once. Each row retries on its own, with exponential backoff."""
+
+import logging
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from maydan.core.clock import get_now
+from maydan.core.delivery import DeliveryError
+from maydan.core.email import send_email
+from maydan.core.resources import Resources
+from maydan.core.sms import send_sms
+from maydan.core.task_queue import enqueue_after_commit
+from maydan.notifications.messages import Message
+from maydan.notifications.models import Channel, OutboxMessage
+
+logger = logging.getLogger(__name__)
+
+DELIVER_MESSAGE_TASK = "notifications.deliver_message"
+FIRST_RETRY_DELAY = timedelta(seconds=15)
+MAX_RETRY_DELAY = timedelta(minutes=30)
+RETRY_PERIOD = timedelta(hours=24)
+REQUEUE_BATCH_SIZE = 1000
+_MAX_BACKOFF_EXPONENT = 10
+
+
+def add_outbox_message(
+    session: AsyncSession, notification_id: UUID, channel: Channel, recipient: str, message: Message
+) -> None:
+    outbox_message = OutboxMessage(
+        id=uuid4(),
+        notification_id=notification_id,
+        channel=channel,
+        recipient=recipient,
+        subject=message.title,
+        body=message.format_sms() if channel is Channel.SMS else message.body,
+    )
+    session.add(outbox_message)
+    enqueue_after_commit(session, DELIVER_MESSAGE_TASK, outbox_message.id)
+
+
+async def deliver_message(session: AsyncSession, resources: Resources, message_id: UUID) -> None:
+    """Attempt the delivery if it is due. The row lock makes a duplicate task a no-op."""
+    message = await session.scalar(
+        select(OutboxMessage)
+        .where(OutboxMessage.id == message_id, OutboxMessage.next_attempt_at <= get_now())
+        .with_for_update(skip_locked=True)
+    )
+    if message is None:
+        return
+    message.attempt_count += 1
+    try:
+        await _send_message(resources, message)
+    except DeliveryError as error:
+        logger.warning("delivery of message_id=%s failed: %s", message.id, error)
+        _schedule_retry(message, error)
+    else:
+        message.delivered_at = get_now()
+        message.next_attempt_at = None
+
+
+async def requeue_due_messages(session: AsyncSession) -> None:
+    """Queue the retries that are due, and the rows whose task was lost."""
+    message_ids = await session.scalars(
+        select(OutboxMessage.id)
+        .where(OutboxMessage.next_attempt_at <= get_now())
+        .order_by(OutboxMessage.next_attempt_at)
+        .limit(REQUEUE_BATCH_SIZE)
+    )
+    for message_id in message_ids:
+        enqueue_after_commit(session, DELIVER_MESSAGE_TASK, message_id)
+
+
+async def _send_message(resources: Resources, message: OutboxMessage) -> None:
+    if message.channel is Channel.SMS:
+        await send_sms(resources, message.recipient, message.body)
+    else:
+        await send_email(resources.settings.smtp, message.recipient, message.subject, message.body)
+
+
+def _schedule_retry(message: OutboxMessage, error: DeliveryError) -> None:
+    now = get_now()
+    exponent = min(message.attempt_count - 1, _MAX_BACKOFF_EXPONENT)
+    delay = min(FIRST_RETRY_DELAY * 2**exponent, MAX_RETRY_DELAY)
+    should_retry = error.is_retryable and now - message.created_at < RETRY_PERIOD
+    message.next_attempt_at = now + delay if should_retry else None
+    message.last_error = str(error)

@@ -1,0 +1,21 @@
+"""The Celery application. Run `celery -A maydan.worker worker`, and one `celery -A maydan.worker beat`."""
+
+from celery import Celery
+
+from maydan.notifications.tasks import requeue_due_messages
+from maydan.payments.tasks import enqueue_pending_payments
+from maydan.settings import Settings
+
+app = Celery("maydan", broker=Settings().celery_broker_url)
+app.conf.update(
+    task_ignore_result=True,
+    broker_connection_max_retries=None,
+    timezone="Asia/Qatar",
+    beat_schedule={
+        task.name: {"task": task.name, "schedule": schedule}
+        for task, schedule in (
+            (requeue_due_messages, 15),
+            (enqueue_pending_payments, 60),
+        )
+    },
+)
