@@ -1,0 +1,62 @@
+"""Prepares the database, then runs the fakes, the API and the worker until one exits or Ctrl-C."""
+
+import os
+import shutil
+import signal
+import subprocess
+import sys
+from contextlib import ExitStack
+from pathlib import Path
+from typing import Annotated
+
+import typer
+
+from dev.database import create_database_if_absent, drop_database
+from dev.environment import Ports, create_environment, get_database_url
+from dev.seed import seed_database
+from maydan.core.resources import run_async_task
+from maydan.migrations import upgrade_database
+from maydan.settings import DatabaseSettings
+
+STATE_DIRECTORY = Path(__file__).parent.parent / ".state"
+
+
+def run_servers(
+    port: Annotated[int, typer.Option(help="The API's port. The fakes use the next two.")] = 8000,
+    temporary: Annotated[bool, typer.Option(help="Use a new database, and delete it on exit.")] = False,
+) -> None:
+    ports = Ports(api=port, fakes=port + 1, smtp=port + 2)
+    database_url = get_database_url(f"_temporary_{port}" if temporary else "")
+    state_directory = STATE_DIRECTORY / (f"temporary_{port}" if temporary else "development")
+    os.environ.update(create_environment(database_url, ports, state_directory / "files"))
+    signal.signal(signal.SIGTERM, signal.default_int_handler)
+
+    with ExitStack() as exit_stack:
+        if temporary:
+            drop_database(database_url)
+            exit_stack.callback(drop_database, database_url)
+            exit_stack.callback(shutil.rmtree, state_directory)
+        state_directory.mkdir(parents=True, exist_ok=True)
+        create_database_if_absent(database_url)
+        upgrade_database(DatabaseSettings())
+        run_async_task(seed_database)
+
+        uvicorn = ["uvicorn", "--factory", "--log-level=warning"]
+        reload_options = [] if temporary else ["--reload", "--reload-dir=maydan"]
+        celery = ["celery", "--app=maydan.worker", "--quiet"]
+        for arguments in (
+            [*uvicorn, "dev.fakes.app:create_app", f"--port={ports.fakes}"],
+            [*uvicorn, "maydan.main:create_app", f"--port={ports.api}", *reload_options],
+            [*celery, "worker", "--pool=threads", "--concurrency=4"],
+            [*celery, "beat", f"--schedule={state_directory / 'beat-schedule'}"],
+        ):
+            process = exit_stack.enter_context(subprocess.Popen([sys.executable, "-m", *arguments]))
+            exit_stack.callback(process.terminate)
+        typer.echo(f"API                  http://localhost:{ports.api}")
+        typer.echo(f"Sent SMS and e-mail  http://localhost:{ports.fakes}")
+        os.wait()
+        raise typer.Exit(1)
+
+
+if __name__ == "__main__":
+    typer.run(run_servers)

@@ -1,0 +1,61 @@
+"""Valid sample values and files for any service."""
+
+from datetime import timedelta
+from io import BytesIO
+
+from fpdf import FPDF
+from PIL import Image, ImageDraw
+
+from maydan.catalogue.definitions import DocDef, FieldDef, FieldType
+from maydan.catalogue.values import FormValues
+from maydan.core.clock import get_today
+
+SAMPLE_ADDRESS = {"zone": "55", "street": "840", "building": "12"}
+SAMPLE_ID_NUMBER = "29063400123"
+
+
+def create_sample_values(fields: list[FieldDef]) -> FormValues:
+    return {field.key: _create_sample_value(field) for field in fields}
+
+
+def create_sample_file(slot: DocDef) -> tuple[str, bytes]:
+    """Return a file name and content that `slot` accepts."""
+    file_stem = slot.key.replace("_", "-")
+    if "application/pdf" in slot.mime_types:
+        return f"{file_stem}.pdf", create_sample_pdf(slot.label_en.replace("’", "'"))
+    return f"{file_stem}.jpg", create_sample_photo()
+
+
+def create_sample_pdf(title: str = "Sample document") -> bytes:
+    document = FPDF()
+    document.add_page()
+    document.set_font("Times", "B", 26)
+    document.text(25, 40, title)
+    document.set_fill_color(215)
+    for line_index in range(22):
+        document.rect(25, 55 + 9 * line_index, 90 if line_index % 6 == 5 else 160, 2.5, style="F")
+    return bytes(document.output())
+
+
+def create_sample_photo() -> bytes:
+    image = Image.new("RGB", (600, 800), "#DCF1F9")
+    drawing = ImageDraw.Draw(image)
+    drawing.circle((300, 300), 130, fill="#0A5570")
+    drawing.circle((300, 760), 290, fill="#0A5570")
+    output = BytesIO()
+    image.save(output, "JPEG")
+    return output.getvalue()
+
+
+def _create_sample_value(field: FieldDef) -> str | dict[str, str]:
+    match field.type:
+        case FieldType.NUMBER:
+            return str(max(field.minimum, min(field.maximum, 8)))
+        case FieldType.DATE:
+            return (get_today() + timedelta(days=45 if field.not_before else 40)).isoformat()
+        case FieldType.SELECT:
+            return field.options[0].key
+        case FieldType.ADDRESS:
+            return dict(SAMPLE_ADDRESS)
+        case FieldType.TEXT:
+            return SAMPLE_ID_NUMBER if field.pattern else "Al Bidda"

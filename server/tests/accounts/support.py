@@ -1,0 +1,24 @@
+from dev.fakes.identity_provider import create_id_token
+
+
+async def create_sign_in_request(client, **claim_overrides):
+    nonce = (await client.post("/auth/nonce")).json()["nonce"]
+    id_token = create_id_token("google", "user@example.com", nonce, **claim_overrides)
+    return {"provider": "google", "idToken": id_token, "nonce": nonce, "language": "en"}
+
+
+async def sign_in_user(client, **claim_overrides):
+    return await client.post("/auth/session", json=await create_sign_in_request(client, **claim_overrides))
+
+
+PROFILE = {
+    "fullName": "Noora Al-Kuwari",
+    "idType": "personal",
+    "idNumber": "29063400123",
+    "mobile": "33123456",
+    "email": "noora@example.com",
+}
+
+
+async def update_profile(client, **overrides):
+    return await client.put("/me/profile", json=PROFILE | overrides)

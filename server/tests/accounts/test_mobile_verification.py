@@ -1,0 +1,75 @@
+import re
+from datetime import timedelta
+
+import pytest
+
+from dev.fakes.mailbox import sent_messages
+from tests.accounts.support import update_profile
+from tests.support import get_error
+
+
+@pytest.fixture
+async def applicant(factory):
+    return await factory.create_applicant(mobile_verified=False)
+
+
+async def request_code(client):
+    (await client.post("/me/mobile/code")).raise_for_status()
+    return re.search("[0-9]{6}", sent_messages[-1].text)[0]
+
+
+async def verify_code(client, code):
+    return await client.post("/me/mobile/verify", json={"code": code})
+
+
+async def submit_wrong_codes(client, count):
+    return [await verify_code(client, "wrong") for _ in range(count)]
+
+
+async def test_code_in_arabic_digits_verifies_the_number(applicant):
+    code = (await request_code(applicant)).translate(str.maketrans("0123456789", "٠١٢٣٤٥٦٧٨٩"))
+    assert (await verify_code(applicant, code)).json()["mobileVerified"] is True
+
+
+async def test_code_is_single_use(applicant):
+    code = await request_code(applicant)
+    await verify_code(applicant, code)
+    assert get_error(await verify_code(applicant, code)) == (422, "mobile_code_expired")
+
+
+async def test_code_expires_after_5_minutes(applicant, time_machine):
+    code = await request_code(applicant)
+    time_machine.shift(timedelta(minutes=5, seconds=1))
+    assert get_error(await verify_code(applicant, code)) == (422, "mobile_code_expired")
+
+
+async def test_code_is_bound_to_its_number(applicant):
+    code = await request_code(applicant)
+    await update_profile(applicant, mobile="55123456")
+    assert get_error(await verify_code(applicant, code)) == (422, "mobile_code_wrong")
+
+
+async def test_five_wrong_codes_lock_out_the_right_one(applicant):
+    code = await request_code(applicant)
+    await submit_wrong_codes(applicant, 5)
+    assert get_error(await verify_code(applicant, code)) == (429, "mobile_locked")
+
+
+async def test_resending_keeps_the_attempt_count(applicant):
+    await request_code(applicant)
+    await submit_wrong_codes(applicant, 4)
+    await request_code(applicant)
+    assert get_error(await verify_code(applicant, "wrong")) == (429, "mobile_locked")
+
+
+async def test_lock_ends_after_10_minutes(applicant, time_machine):
+    await request_code(applicant)
+    await submit_wrong_codes(applicant, 5)
+    time_machine.shift(timedelta(minutes=10, seconds=1))
+    assert (await verify_code(applicant, await request_code(applicant))).status_code == 200
+
+
+async def test_sixth_send_within_an_hour_is_refused(applicant):
+    for _ in range(5):
+        await request_code(applicant)
+    assert get_error(await applicant.post("/me/mobile/code")) == (429, "rate_limited")

@@ -1,0 +1,84 @@
+import re
+from datetime import UTC, datetime
+from uuid import uuid4
+
+import pytest
+
+from dev.fakes.mailbox import sent_messages
+from dev.samples import create_sample_file, create_sample_values
+from maydan.catalogue.files import BUNDLED_CATALOGUE_DIRECTORY, read_catalogue
+from tests.support import get_error, get_field_errors
+
+SERVICE_CODES = [
+    service.code
+    for department in read_catalogue(BUNDLED_CATALOGUE_DIRECTORY)
+    for service in department.services
+    if department.code != "CLB"
+]
+
+
+async def submit_application(client, application):
+    return await client.post(
+        f"/applications/{application['id']}/submit", json={"version": application["version"]}
+    )
+
+
+@pytest.mark.parametrize("service_code", SERVICE_CODES)
+async def test_every_service_accepts_a_valid_application(factory, applicant, service_code):
+    service = await factory.get_service(service_code)
+    body = {"id": str(uuid4()), "serviceId": str(service.id), "values": create_sample_values(service.fields)}
+    draft = (await applicant.post("/applications", json=body)).json()
+    for slot in service.required_docs:
+        await applicant.post(
+            f"/applications/{draft['id']}/documents",
+            data={"docKey": slot.key},
+            files={"file": create_sample_file(slot)},
+        )
+    assert (await submit_application(applicant, draft)).json()["status"] == "submitted"
+
+
+async def test_reference_has_year_and_six_digits(factory, applicant):
+    application = await factory.create_application(applicant, "submitted")
+    assert re.fullmatch("20[0-9]{2}-000001", application["reference"])
+
+
+async def test_reference_year_is_the_year_in_qatar(factory, time_machine):
+    time_machine.move_to(datetime(2027, 12, 31, 21, 15, tzinfo=UTC))
+    application = await factory.create_application(await factory.create_applicant(), "submitted")
+    assert application["reference"] == "2028-000001"
+
+
+async def test_missing_value_and_document_are_both_reported(factory, applicant):
+    draft = await factory.create_application(applicant, centre_name=" ")
+    await applicant.delete(f"/applications/{draft['id']}/documents/lease")
+    response = await submit_application(applicant, draft)
+    assert get_field_errors(response) == {"values.centre_name": "required", "documents.lease": "required"}
+
+
+async def test_submission_requires_a_verified_mobile(factory):
+    applicant = await factory.create_applicant(mobile_verified=False)
+    response = await submit_application(applicant, await factory.create_application(applicant))
+    assert get_error(response) == (409, "profile_incomplete")
+
+
+async def test_repeated_submit_returns_the_first_result(factory, applicant):
+    draft = await factory.create_application(applicant)
+    results = [(await submit_application(applicant, draft)).json() for _ in range(2)]
+    assert (results[0]["status"], results[1]) == ("submitted", results[0])
+
+
+async def test_repeated_submit_sends_one_message_per_channel(factory, applicant):
+    draft = await factory.create_application(applicant)
+    for _ in range(5):
+        await submit_application(applicant, draft)
+    await factory.deliver_outbox()
+    assert sorted(message.channel for message in sent_messages) == ["email", "sms"]
+
+
+async def test_resubmission_keeps_reference_and_queue_position(factory, applicant):
+    returned = await factory.create_application(applicant, "returned")
+    resubmitted = (await submit_application(applicant, returned)).json()
+    assert (resubmitted["reference"], resubmitted["submittedAt"]) == (
+        returned["reference"],
+        returned["submittedAt"],
+    )

@@ -1,0 +1,34 @@
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tests.support import get_error, get_field_errors
+
+
+async def test_failed_commit_is_never_answered_with_success(factory, applicant, monkeypatch):
+    draft = await factory.create_application(applicant)
+
+    async def fail_commit(_session):
+        raise ConnectionError("connection lost during COMMIT")
+
+    monkeypatch.setattr(AsyncSession, "commit", fail_commit)
+    response = await applicant.post(f"/applications/{draft['id']}/submit", json={"version": draft["version"]})
+    assert get_error(response) == (500, "internal_error")
+
+
+async def test_correlation_id_of_an_error_is_logged(visitor, caplog):
+    caplog.set_level("INFO")
+    response = await visitor.get("/me")
+    assert f"correlation_id={response.json()['correlationId']}" in caplog.text
+
+
+async def test_unknown_path_uses_the_error_shape(visitor):
+    assert get_error(await visitor.get("/unknown")) == (404, "not_found")
+
+
+async def test_oversized_json_body_responds_413(visitor):
+    response = await visitor.post("/auth/refresh", json={"refreshToken": "a" * 300_000})
+    assert get_error(response) == (413, "body_too_large")
+
+
+async def test_malformed_cursor_responds_422(applicant):
+    response = await applicant.get("/applications", params={"cursor": "مؤشر"})
+    assert get_field_errors(response) == {"cursor": "invalid"}
