@@ -1,0 +1,3 @@
+<resources>
+    <color name="colorAccent">#F58BA3</color>
+</resources>
