@@ -1,14 +1,28 @@
 """The settings that point the server at the local fakes."""
 
+import json
 import os
 from dataclasses import dataclass
 from pathlib import Path
 
+from cryptography.hazmat.primitives import serialization
+from cryptography.hazmat.primitives.asymmetric import ec
 from sqlalchemy import make_url
 
 DEFAULT_DATABASE_URL = "postgresql://localhost/maydan"
 GATEWAY_SECRET = "development-gateway-secret-0123456789"
 CLIENT_ID = "maydan-development"
+DEFAULT_PREVIEW_PORT = 5173
+APPLE_TEAM_ID = "DEVTEAM000"
+APPLE_KEY_ID = "DEVKEY0000"
+# Derived from a constant, so that the API's process and the fakes' process hold the same key.
+APPLE_PRIVATE_KEY = (
+    ec.derive_private_key(int.from_bytes(CLIENT_ID.encode()), ec.SECP256R1())
+    .private_bytes(
+        serialization.Encoding.PEM, serialization.PrivateFormat.PKCS8, serialization.NoEncryption()
+    )
+    .decode()
+)
 
 
 @dataclass(frozen=True)
@@ -27,6 +41,8 @@ def get_database_url(name_suffix: str = "") -> str:
 def create_environment(database_url: str, ports: Ports, storage_directory: Path) -> dict[str, str]:
     fakes_url = f"http://localhost:{ports.fakes}"
     broker_url = make_url(database_url).set(drivername="sqla+postgresql+psycopg")
+    preview_port = os.environ.get("PREVIEW_PORT", DEFAULT_PREVIEW_PORT)
+    redirect_urls = ["qa.maydan.app:/oauth2redirect", f"http://localhost:{preview_port}/redirect.html"]
     environment = {
         "DATABASE_URL": database_url,
         "PUBLIC_URL": f"http://localhost:{ports.api}",
@@ -42,6 +58,20 @@ def create_environment(database_url: str, ports: Ports, storage_directory: Path)
         "SMS__PASSWORD": "development",
         "PAYMENT_GATEWAY__URL": f"{fakes_url}/gateway",
         "PAYMENT_GATEWAY__SECRET": GATEWAY_SECRET,
+        "PUSH_GATEWAY__URL": f"{fakes_url}/push",
+        "PUSH_GATEWAY__SECRET": GATEWAY_SECRET,
+        "APPLE__AUTH_URL": f"{fakes_url}/identity/apple",
+        "APPLE__TEAM_ID": APPLE_TEAM_ID,
+        "APPLE__KEY_ID": APPLE_KEY_ID,
+        "APPLE__PRIVATE_KEY": APPLE_PRIVATE_KEY,
+        "APPLE__APP_REDIRECT_URLS": json.dumps(redirect_urls),
+        "MINISTRY__PHONE": "+974 0000 0000",
+        "MINISTRY__EMAIL": "info@maydan.example",
+        "MINISTRY__WEBSITE": "https://maydan.example",
+        "MINISTRY__ADDRESS_AR": "الخليج الغربي، الدوحة، قطر",
+        "MINISTRY__ADDRESS_EN": "West Bay, Doha, Qatar",
+        "MINISTRY__HOURS_AR": "من الأحد إلى الخميس، من 7 صباحًا إلى 2 ظهرًا",
+        "MINISTRY__HOURS_EN": "Sunday to Thursday, 7 am to 2 pm",
     }
     for provider in ("apple", "google"):
         issuer = f"{fakes_url}/identity/{provider}"

@@ -7,16 +7,23 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
+from maydan.account_deletion.router import router as account_deletion_router
+from maydan.accounts.apple_router import router as apple_router
 from maydan.accounts.router import router as accounts_router
 from maydan.applications.documents_router import router as documents_router
 from maydan.applications.router import router as applications_router
 from maydan.catalogue.router import router as catalogue_router
+from maydan.content.editor_router import router as editor_router
+from maydan.content.ministry import load_ministry
+from maydan.content.router import router as content_router
+from maydan.core.changes import open_change_listener
 from maydan.core.error_responses import ErrorResponse, register_error_handlers
 from maydan.core.middleware import BodyLimitMiddleware, CorrelationIdMiddleware
 from maydan.core.resources import open_resources
 from maydan.licences.router import router as licences_router
 from maydan.licences.verification_router import router as verification_router
 from maydan.memberships.router import router as memberships_router
+from maydan.notifications.live_router import router as live_router
 from maydan.notifications.router import router as notifications_router
 from maydan.payments.router import router as payments_router
 from maydan.review.router import router as review_router
@@ -25,7 +32,11 @@ from maydan.settings import Settings
 ROUTERS = (
     catalogue_router,
     accounts_router,
+    apple_router,
+    content_router,
+    editor_router,
     notifications_router,
+    live_router,
     licences_router,
     verification_router,
     memberships_router,
@@ -33,12 +44,16 @@ ROUTERS = (
     documents_router,
     payments_router,
     review_router,
+    account_deletion_router,
 )
 
 
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
-    async with open_resources(Settings()) as resources:
+    settings = Settings()
+    app.state.ministry = load_ministry(settings.ministry)
+    async with open_resources(settings) as resources, open_change_listener(settings) as change_listener:
+        app.state.change_listener = change_listener
         app.state.resources = resources
         yield
 

@@ -1,5 +1,6 @@
 """Settings, read from environment variables. A missing required setting stops start-up and is named."""
 
+from pathlib import Path
 from typing import Annotated, Literal
 
 from pydantic import AfterValidator, BaseModel, Field, SecretStr
@@ -23,6 +24,15 @@ class GoogleSettings(IdentityProviderSettings):
 class AppleSettings(IdentityProviderSettings):
     issuers: list[str] = ["https://appleid.apple.com"]
     jwks_url: str = "https://appleid.apple.com/auth/keys"
+    auth_url: BaseUrl = "https://appleid.apple.com/auth"
+    team_id: str
+    key_id: str
+    private_key: SecretStr = Field(description="The content of the .p8 file.")
+    app_redirect_urls: list[str] = ["qa.maydan.app:/oauth2redirect"]
+
+    @property
+    def services_id(self) -> str:
+        return self.client_ids[0]
 
 
 class SmtpSettings(BaseModel):
@@ -47,6 +57,17 @@ class GatewaySettings(BaseModel):
     secret: SecretStr = Field(min_length=32)
 
 
+class MinistrySettings(BaseModel):
+    texts_file: Path | None = None
+    phone: str | None = None
+    email: str | None = None
+    website: BaseUrl | None = None
+    address_ar: str | None = None
+    address_en: str | None = None
+    hours_ar: str | None = None
+    hours_en: str | None = None
+
+
 class DatabaseSettings(BaseSettings):
     """The subset that migrations and the CLI need."""
 
@@ -69,3 +90,5 @@ class Settings(DatabaseSettings):
     smtp: SmtpSettings
     sms: SmsSettings
     payment_gateway: GatewaySettings
+    push_gateway: GatewaySettings | None = None
+    ministry: MinistrySettings = MinistrySettings()

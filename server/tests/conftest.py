@@ -12,7 +12,7 @@ from sqlalchemy import text
 from dev.database import create_database_if_absent, drop_database
 from dev.environment import Ports, create_environment, get_database_url
 from dev.fakes import app as fakes
-from dev.fakes import mailbox
+from dev.fakes import apple, mailbox
 from maydan.accounts.models import Role
 from maydan.catalogue.files import BUNDLED_CATALOGUE_DIRECTORY, read_catalogue
 from maydan.catalogue.importer import import_catalogue
@@ -62,6 +62,7 @@ async def resources(app):
     """The running API's resources. Every table but the catalogue's is emptied after the test."""
     yield app.state.resources
     mailbox.sent_messages.clear()
+    apple.authorized_users.clear()
     async with app.state.resources.session_factory.begin() as session:
         for table in reversed(Base.metadata.sorted_tables):
             if table.name not in CATALOGUE_TABLES:
@@ -109,3 +110,16 @@ async def applicant(factory):
 async def reviewer(factory):
     """A reviewer of the default service's department."""
     return await factory.create_staff(Role.REVIEWER, "PUB")
+
+
+@pytest.fixture
+async def editor(factory):
+    return await factory.create_staff(Role.EDITOR)
+
+
+@pytest.fixture(scope="session")
+async def second_api_port(app):
+    """The port of a second API instance, which shares only the database with the first."""
+    port = find_free_port()
+    async with serve_app(create_app(), port):
+        yield port

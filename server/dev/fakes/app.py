@@ -7,7 +7,7 @@ from aiosmtpd.controller import Controller
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
-from dev.fakes import identity_provider, mailbox, payment_gateway
+from dev.fakes import apple, google, identity_provider, mailbox, payment_gateway, push_gateway
 from maydan.settings import Settings
 
 
@@ -24,6 +24,7 @@ def create_app() -> FastAPI:
     app = FastAPI(lifespan=run_smtp_server, openapi_url=None)
     # The browser preview calls the identity provider's token endpoint.
     app.add_middleware(CORSMiddleware, allow_origin_regex=r"http://(localhost|127\.0\.0\.1):[0-9]+")
-    for module in (identity_provider, mailbox, payment_gateway):
+    app.add_exception_handler(identity_provider.OAuthError, identity_provider.handle_oauth_error)
+    for module in (identity_provider, apple, google, mailbox, payment_gateway, push_gateway):
         app.include_router(module.router)
     return app

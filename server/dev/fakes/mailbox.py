@@ -17,10 +17,11 @@ router = APIRouter()
 
 @dataclass(frozen=True)
 class SentMessage:
-    channel: Literal["sms", "email"]
+    channel: Literal["sms", "email", "push"]
     recipient: str
     subject: str
     text: str
+    html: str = ""
 
 
 sent_messages: list[SentMessage] = []
@@ -29,9 +30,9 @@ sent_messages: list[SentMessage] = []
 class SmtpHandler(Message):
     def handle_message(self, message: EmailMessageBase) -> None:
         email = message_from_bytes(message.as_bytes(), policy=policy.default)
-        text_part = email.get_body(("plain",))
-        text = text_part.get_content() if text_part else ""
-        sent_messages.append(SentMessage("email", str(email["To"]), str(email["Subject"]), text))
+        parts = (email.get_body((subtype,)) for subtype in ("plain", "html"))
+        text, html = (part.get_content() if part else "" for part in parts)
+        sent_messages.append(SentMessage("email", str(email["To"]), str(email["Subject"]), text, html))
 
 
 @router.get("/cgi-bin/sendsms")

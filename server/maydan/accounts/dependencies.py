@@ -18,7 +18,7 @@ BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPB
 async def get_auth_session_id(resources: AppResources, credentials: BearerCredentials) -> UUID:
     if credentials is None:
         raise UnauthorizedError("session_expired", "Authorization header with a bearer token is required")
-    return decode_access_token(resources.settings, credentials.credentials)
+    return decode_access_token(resources.settings, credentials.credentials).auth_session_id
 
 
 AuthSessionId = Annotated[UUID, Depends(get_auth_session_id)]

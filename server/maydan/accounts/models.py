@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from maydan.catalogue.models import Department
@@ -37,6 +37,8 @@ class User(Entity):
     mobile_verified: Mapped[bool] = mapped_column(default=False)
     email: Mapped[str] = mapped_column(default="")
     language: Mapped[Language]
+    push_enabled: Mapped[bool] = mapped_column(default=True, server_default=true())
+    expiry_reminders_enabled: Mapped[bool] = mapped_column(default=True, server_default=true())
     created_at: Mapped[datetime] = mapped_column(default=get_now)
 
     @property
@@ -56,7 +58,32 @@ class SignInNonce(Base):
     __tablename__ = "sign_in_nonces"
 
     value: Mapped[str] = mapped_column(primary_key=True)
-    expires_at: Mapped[datetime]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+
+
+class AppleAuthorization(Base):
+    """One sign-in in progress through the relay. Apple's callback sets the last two columns."""
+
+    __tablename__ = "apple_authorizations"
+
+    relay_state: Mapped[str] = mapped_column(primary_key=True)
+    app_state: Mapped[str]
+    redirect_uri: Mapped[str]
+    nonce: Mapped[str]
+    code_challenge: Mapped[str]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+    code_hash: Mapped[str | None] = mapped_column(unique=True)
+    apple_code: Mapped[str | None]
+
+
+class AppleAccount(Base):
+    """What Apple's ID token lacks: the name, and the refresh token that account deletion revokes."""
+
+    __tablename__ = "apple_accounts"
+
+    subject: Mapped[str] = mapped_column(primary_key=True)
+    full_name: Mapped[str] = mapped_column(default="")
+    refresh_token: Mapped[str | None]
 
 
 class AuthSession(Entity):

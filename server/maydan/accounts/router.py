@@ -21,8 +21,8 @@ router = APIRouter(tags=["accounts"])
 
 
 @router.post("/auth/nonce")
-async def create_nonce(session: DatabaseSession) -> NonceResponse:
-    return NonceResponse(nonce=sign_in.create_nonce(session))
+async def create_nonce(session: DatabaseSession, client_address: ClientAddress) -> NonceResponse:
+    return NonceResponse(nonce=await sign_in.create_nonce(session, client_address))
 
 
 @router.post("/auth/session")

@@ -2,7 +2,8 @@
 
 import hashlib
 import secrets
-from datetime import timedelta
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 import jwt
@@ -11,6 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from maydan.accounts.models import AuthSession, RefreshToken, User
 from maydan.accounts.schemas import TokenPair
+from maydan.core.changes import ChangeKind, publish_change
 from maydan.core.clock import get_now
 from maydan.core.errors import UnauthorizedError
 from maydan.settings import Settings
@@ -19,6 +21,12 @@ ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 SESSION_IDLE_LIFETIME = timedelta(days=30)
 REFRESH_RETRY_WINDOW = timedelta(seconds=60)
 _ALGORITHM = "HS256"
+
+
+@dataclass(frozen=True)
+class AccessClaims:
+    auth_session_id: UUID
+    expires_at: datetime
 
 
 async def create_auth_session(session: AsyncSession, settings: Settings, user: User) -> TokenPair:
@@ -31,7 +39,7 @@ async def create_auth_session(session: AsyncSession, settings: Settings, user: U
 async def rotate_refresh_token(session: AsyncSession, settings: Settings, refresh_token: str) -> TokenPair:
     """Issue new tokens. Reuse after `REFRESH_RETRY_WINDOW` indicates theft and revokes the session."""
     now = get_now()
-    token_hash = _hash_token(refresh_token)
+    token_hash = hash_token(refresh_token)
     auth_session = await session.scalar(
         select(AuthSession)
         .join(RefreshToken)
@@ -51,18 +59,20 @@ async def rotate_refresh_token(session: AsyncSession, settings: Settings, refres
 
 
 async def revoke_auth_session(session: AsyncSession, auth_session_id: UUID) -> None:
-    await session.execute(delete(AuthSession).where(AuthSession.id == auth_session_id))
+    user_id = await session.scalar(
+        delete(AuthSession).where(AuthSession.id == auth_session_id).returning(AuthSession.user_id)
+    )
+    await publish_change(session, ChangeKind.ACCESS, auth_session_id, user_id)
 
 
-def decode_access_token(settings: Settings, access_token: str) -> UUID:
-    """Return the id of the `AuthSession` that `access_token` belongs to."""
+def decode_access_token(settings: Settings, access_token: str) -> AccessClaims:
     try:
         claims = jwt.decode(
             access_token, _load_signing_key(settings), [_ALGORITHM], {"require": ["exp", "sid"]}
         )
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("session_expired", "access token is invalid or expired") from error
-    return UUID(claims["sid"])
+    return AccessClaims(UUID(claims["sid"]), datetime.fromtimestamp(claims["exp"], UTC))
 
 
 async def get_session_user(session: AsyncSession, auth_session_id: UUID) -> User:
@@ -74,7 +84,7 @@ async def get_session_user(session: AsyncSession, auth_session_id: UUID) -> User
 
 def _issue_tokens(session: AsyncSession, settings: Settings, auth_session: AuthSession) -> TokenPair:
     refresh_token = secrets.token_urlsafe(32)
-    session.add(RefreshToken(token_hash=_hash_token(refresh_token), auth_session_id=auth_session.id))
+    session.add(RefreshToken(token_hash=hash_token(refresh_token), auth_session_id=auth_session.id))
     claims = {
         "sub": str(auth_session.user_id),
         "sid": str(auth_session.id),
@@ -84,7 +94,7 @@ def _issue_tokens(session: AsyncSession, settings: Settings, auth_session: AuthS
     return TokenPair(access_token=access_token, refresh_token=refresh_token)
 
 
-def _hash_token(token: str) -> str:
+def hash_token(token: str) -> str:
     return hashlib.sha256(token.encode()).hexdigest()
 
 

@@ -1,25 +1,31 @@
 """Exchanges a provider's ID token for a session."""
 
 import secrets
+from dataclasses import replace
 from datetime import timedelta
 
 from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from maydan.accounts.id_tokens import VerifiedIdentity, verify_id_token
-from maydan.accounts.models import Identity, SignInNonce, User
+from maydan.accounts.models import AppleAccount, Identity, SignInNonce, User
 from maydan.accounts.schemas import SignInRequest, SignInResponse, UserResponse
 from maydan.accounts.sessions import create_auth_session
 from maydan.accounts.staff import bind_invitation
 from maydan.core.clock import get_now
 from maydan.core.errors import UnauthorizedError
+from maydan.core.rate_limit import RateLimit, enforce_rate_limit
 from maydan.core.resources import Resources
 from maydan.core.text import Language
 
 NONCE_LIFETIME = timedelta(minutes=15)
+# A carrier places many users behind one address.
+SIGN_IN_LIMIT = RateLimit("sign_in_per_address", 1000, timedelta(minutes=10))
 
 
-def create_nonce(session: AsyncSession) -> str:
+async def create_nonce(session: AsyncSession, client_address: str) -> str:
+    await enforce_rate_limit(session, SIGN_IN_LIMIT, client_address)
+    await session.execute(delete(SignInNonce).where(SignInNonce.expires_at <= get_now()))
     nonce = SignInNonce(value=secrets.token_urlsafe(32), expires_at=get_now() + NONCE_LIFETIME)
     session.add(nonce)
     return nonce.value
@@ -30,6 +36,8 @@ async def sign_in_user(session: AsyncSession, resources: Resources, request: Sig
     provider = settings.apple if request.provider == "apple" else settings.google
     identity = await verify_id_token(resources.http_client, provider, request.id_token, request.nonce)
     await _consume_nonce(session, request.nonce)
+    if request.provider == "apple" and (apple_account := await session.get(AppleAccount, identity.subject)):
+        identity = replace(identity, full_name=apple_account.full_name)
     user = await _get_or_create_user(session, identity, request.language)
     user.language = request.language
     if identity.verified_email is not None:

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from maydan.accounts.models import Role, StaffInvitation, User
 from maydan.accounts.profile import parse_email
 from maydan.catalogue.models import Department
+from maydan.core.changes import ChangeKind, publish_change
 from maydan.core.clock import get_now
 from maydan.core.errors import ConflictError, NotFoundError, UnprocessableError
 
@@ -48,6 +49,7 @@ async def bind_invitation(session: AsyncSession, user: User, verified_email: str
     user.role = invitation.role
     user.department_id = invitation.department_id
     user.full_name = invitation.full_name
+    await publish_change(session, ChangeKind.ACCESS, user.id, user.id)
 
 
 async def list_staff(session: AsyncSession) -> list[tuple[StaffInvitation, str | None]]:
@@ -65,6 +67,7 @@ async def remove_staff(session: AsyncSession, email: str) -> None:
         user = await session.get_one(User, invitation.user_id)
         user.role = Role.APPLICANT
         user.department_id = None
+        await publish_change(session, ChangeKind.ACCESS, user.id, user.id)
     await session.delete(invitation)
 
 

@@ -1,4 +1,4 @@
-"""The failure type that the SMS and e-mail clients share."""
+"""The failure type that the SMS, e-mail and push clients share."""
 
 
 class DeliveryError(Exception):

@@ -1,5 +1,6 @@
 """SMTP client."""
 
+from dataclasses import dataclass
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid, parseaddr
 
@@ -7,19 +8,31 @@ import aiosmtplib
 
 from maydan.core.delivery import DeliveryError
 from maydan.core.resources import UPSTREAM_TIMEOUT_SECONDS
+from maydan.core.text import Language
 from maydan.settings import SmtpSettings
 
 _FIRST_PERMANENT_REPLY_CODE = 500
 
 
-async def send_email(settings: SmtpSettings, recipient: str, subject: str, text: str) -> None:
+@dataclass(frozen=True)
+class Email:
+    subject: str
+    language: Language
+    text: str
+    html: str
+
+
+async def send_email(settings: SmtpSettings, recipient: str, email: Email) -> None:
     message = EmailMessage()
     message["From"] = settings.sender
     message["To"] = recipient
-    message["Subject"] = subject
+    message["Subject"] = email.subject
     message["Date"] = formatdate()
     message["Message-ID"] = make_msgid(domain=parseaddr(settings.sender)[1].rpartition("@")[2])
-    message.set_content(text)
+    message["Auto-Submitted"] = "auto-generated"
+    message.set_content(email.text, cte="quoted-printable")
+    message.add_alternative(email.html, subtype="html", cte="quoted-printable")
+    message["Content-Language"] = email.language.value
     try:
         await aiosmtplib.send(
             message,

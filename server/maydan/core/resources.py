@@ -15,6 +15,7 @@ from maydan.core.task_queue import TASK_QUEUE_KEY, TaskQueue
 from maydan.settings import Settings
 
 UPSTREAM_TIMEOUT_SECONDS = 10
+SETTINGS_KEY = "settings"
 
 Result = TypeVar("Result")
 
@@ -37,7 +38,7 @@ async def open_resources(
         async with httpx2.AsyncClient(timeout=UPSTREAM_TIMEOUT_SECONDS) as http_client:
             with closing(TaskQueue(settings.celery_broker_url)) as task_queue:
                 session_factory = async_sessionmaker(
-                    engine, expire_on_commit=False, info={TASK_QUEUE_KEY: task_queue}
+                    engine, expire_on_commit=False, info={TASK_QUEUE_KEY: task_queue, SETTINGS_KEY: settings}
                 )
                 yield Resources(settings, session_factory, FileStorage(settings.storage_url), http_client)
     finally:

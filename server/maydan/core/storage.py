@@ -27,6 +27,10 @@ class FileStorage:
             while chunk := source.read(_CHUNK_BYTES):
                 yield chunk
 
+    async def delete_file(self, storage_key: str) -> None:
+        file_system, path = fsspec.url_to_fs(f"{self._storage_url}/{storage_key}")
+        await to_thread.run_sync(file_system.rm_file, path)
+
     def _write_file(self, storage_key: str, source: BinaryIO) -> None:
         source.seek(0)
         with fsspec.open(f"{self._storage_url}/{storage_key}", "wb") as destination:

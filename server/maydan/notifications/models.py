@@ -5,9 +5,10 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from maydan.accounts.models import User
+from maydan.accounts.models import AuthSession, User
 from maydan.core.clock import get_now
-from maydan.core.database import Entity, TypedJson
+from maydan.core.database import Base, Entity, TypedJson
+from maydan.core.text import Language
 
 
 class Channel(StrEnum):
@@ -58,6 +59,7 @@ class OutboxMessage(Entity):
     notification_id: Mapped[UUID] = mapped_column(ForeignKey(Notification.id, ondelete="CASCADE"), index=True)
     channel: Mapped[Channel]
     recipient: Mapped[str]
+    language: Mapped[Language] = mapped_column(server_default=Language.ARABIC.value)
     subject: Mapped[str]
     body: Mapped[str]
     created_at: Mapped[datetime] = mapped_column(default=get_now)
@@ -65,3 +67,18 @@ class OutboxMessage(Entity):
     next_attempt_at: Mapped[datetime | None] = mapped_column(default=get_now)
     delivered_at: Mapped[datetime | None]
     last_error: Mapped[str | None]
+
+
+class DevicePlatform(StrEnum):
+    IOS = "ios"
+    ANDROID = "android"
+
+
+class Device(Base):
+    """A push token. Revoking its auth session deletes it."""
+
+    __tablename__ = "devices"
+
+    token: Mapped[str] = mapped_column(primary_key=True)
+    platform: Mapped[DevicePlatform]
+    auth_session_id: Mapped[UUID] = mapped_column(ForeignKey(AuthSession.id, ondelete="CASCADE"), index=True)

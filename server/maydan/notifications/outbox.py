@@ -9,10 +9,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from maydan.core.clock import get_now
 from maydan.core.delivery import DeliveryError
-from maydan.core.email import send_email
 from maydan.core.resources import Resources
-from maydan.core.sms import send_sms
 from maydan.core.task_queue import enqueue_after_commit
+from maydan.core.text import Language
+from maydan.notifications.channels import send_message
 from maydan.notifications.messages import Message
 from maydan.notifications.models import Channel, OutboxMessage
 
@@ -27,13 +27,19 @@ _MAX_BACKOFF_EXPONENT = 10
 
 
 def add_outbox_message(
-    session: AsyncSession, notification_id: UUID, channel: Channel, recipient: str, message: Message
+    session: AsyncSession,
+    notification_id: UUID,
+    channel: Channel,
+    recipient: str,
+    language: Language,
+    message: Message,
 ) -> None:
     outbox_message = OutboxMessage(
         id=uuid4(),
         notification_id=notification_id,
         channel=channel,
         recipient=recipient,
+        language=language,
         subject=message.title,
         body=message.format_sms() if channel is Channel.SMS else message.body,
     )
@@ -52,7 +58,7 @@ async def deliver_message(session: AsyncSession, resources: Resources, message_i
         return
     message.attempt_count += 1
     try:
-        await _send_message(resources, message)
+        await send_message(session, resources, message)
     except DeliveryError as error:
         logger.warning("delivery of message_id=%s failed: %s", message.id, error)
         _schedule_retry(message, error)
@@ -71,13 +77,6 @@ async def requeue_due_messages(session: AsyncSession) -> None:
     )
     for message_id in message_ids:
         enqueue_after_commit(session, DELIVER_MESSAGE_TASK, message_id)
-
-
-async def _send_message(resources: Resources, message: OutboxMessage) -> None:
-    if message.channel is Channel.SMS:
-        await send_sms(resources, message.recipient, message.body)
-    else:
-        await send_email(resources.settings.smtp, message.recipient, message.subject, message.body)
 
 
 def _schedule_retry(message: OutboxMessage, error: DeliveryError) -> None:

@@ -1,13 +1,18 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
-from maydan.accounts.dependencies import CurrentUser
+from maydan.accounts.dependencies import AuthSessionId, CurrentUser, get_current_user
 from maydan.core.dependencies import DatabaseSession
 from maydan.core.pagination import Page, PageParameters
-from maydan.notifications import service
-from maydan.notifications.schemas import NotificationResponse
+from maydan.notifications import devices, service
+from maydan.notifications.schemas import (
+    DeviceRequest,
+    NotificationPreferences,
+    NotificationResponse,
+    UnreadCountResponse,
+)
 
 router = APIRouter(tags=["notifications"])
 
@@ -22,3 +27,34 @@ async def list_notifications(
 @router.post("/notifications/{notification_id}/read", status_code=HTTPStatus.NO_CONTENT)
 async def mark_notification_read(session: DatabaseSession, user: CurrentUser, notification_id: UUID) -> None:
     await service.mark_notification_read(session, user, notification_id)
+
+
+@router.post("/notifications/read", status_code=HTTPStatus.NO_CONTENT)
+async def mark_all_notifications_read(session: DatabaseSession, user: CurrentUser) -> None:
+    await service.mark_all_notifications_read(session, user)
+
+
+@router.get("/notifications/unread-count")
+async def get_unread_count(session: DatabaseSession, user: CurrentUser) -> UnreadCountResponse:
+    return UnreadCountResponse(unread_count=await service.count_unread(session, user))
+
+
+@router.get("/me/notification-preferences")
+async def get_notification_preferences(user: CurrentUser) -> NotificationPreferences:
+    return NotificationPreferences.model_validate(user)
+
+
+@router.put("/me/notification-preferences")
+async def update_notification_preferences(
+    user: CurrentUser, body: NotificationPreferences
+) -> NotificationPreferences:
+    service.update_preferences(user, body)
+    return body
+
+
+@router.post("/devices", status_code=HTTPStatus.NO_CONTENT, dependencies=[Depends(get_current_user)])
+async def register_device(
+    session: DatabaseSession, auth_session_id: AuthSessionId, body: DeviceRequest
+) -> None:
+    """Bind the push token to the caller's session, until sign-out."""
+    await devices.register_device(session, auth_session_id, body)

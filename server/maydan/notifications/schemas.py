@@ -1,8 +1,10 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import Field
+
 from maydan.core.schemas import Schema
-from maydan.notifications.models import Channel, NotificationKind
+from maydan.notifications.models import Channel, DevicePlatform, NotificationKind
 
 
 class NotificationResponse(Schema):
@@ -17,3 +19,19 @@ class NotificationResponse(Schema):
     channels: list[Channel]
     sent_at: datetime
     read: bool
+
+
+class UnreadCountResponse(Schema):
+    unread_count: int
+
+
+class NotificationPreferences(Schema):
+    """The SMS and e-mail about an outcome are always sent."""
+
+    push_enabled: bool
+    expiry_reminders_enabled: bool
+
+
+class DeviceRequest(Schema):
+    platform: DevicePlatform
+    token: str = Field(pattern=r"^[!-~]+$", max_length=1024)

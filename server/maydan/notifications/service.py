@@ -1,16 +1,20 @@
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from maydan.accounts.models import User
+from maydan.core.changes import ChangeKind, publish_change
 from maydan.core.errors import NotFoundError
 from maydan.core.pagination import Keyset, Page, PageRequest
+from maydan.core.resources import SETTINGS_KEY
 from maydan.core.text import Language
+from maydan.notifications.devices import list_devices
 from maydan.notifications.messages import Message
 from maydan.notifications.models import Channel, Notification, NotificationKind
 from maydan.notifications.outbox import add_outbox_message
-from maydan.notifications.schemas import NotificationResponse
+from maydan.notifications.schemas import NotificationPreferences, NotificationResponse
+from maydan.settings import Settings
 
 _NEWEST_FIRST = Keyset(Notification.sent_at, Notification.id, "descending")
 
@@ -24,8 +28,9 @@ async def notify_user(
     licence_id: UUID | None = None,
 ) -> None:
     """Write the inbox entry and its outbox rows in the caller's transaction."""
-    addresses = {Channel.SMS: user.mobile if user.mobile_verified else "", Channel.EMAIL: user.email}
-    recipients = {channel: address for channel, address in addresses.items() if address}
+    if kind is NotificationKind.LICENCE_EXPIRING and not user.expiry_reminders_enabled:
+        return
+    recipients = await _list_recipients(session, user)
     notification = Notification(
         user_id=user.id,
         application_id=application_id,
@@ -35,12 +40,15 @@ async def notify_user(
         title_en=messages[Language.ENGLISH].title,
         body_ar=messages[Language.ARABIC].body,
         body_en=messages[Language.ENGLISH].body,
-        channels=[Channel.IN_APP, *recipients],
+        channels=[Channel.IN_APP, *dict(recipients)],
     )
     session.add(notification)
     await session.flush()
-    for channel, recipient in recipients.items():
-        add_outbox_message(session, notification.id, channel, recipient, messages[user.language])
+    for channel, recipient in recipients:
+        add_outbox_message(
+            session, notification.id, channel, recipient, user.language, messages[user.language]
+        )
+    await publish_change(session, ChangeKind.NOTIFICATION, notification.id, user.id)
 
 
 async def list_notifications(
@@ -59,3 +67,29 @@ async def mark_notification_read(session: AsyncSession, user: User, notification
     )
     if updated_id is None:
         raise NotFoundError("notification", notification_id)
+    await publish_change(session, ChangeKind.INBOX_READ, user.id, user.id)
+
+
+async def mark_all_notifications_read(session: AsyncSession, user: User) -> None:
+    await session.execute(
+        update(Notification).where(Notification.user_id == user.id, ~Notification.read).values(read=True)
+    )
+    await publish_change(session, ChangeKind.INBOX_READ, user.id, user.id)
+
+
+async def count_unread(session: AsyncSession, user: User) -> int:
+    statement = select(func.count()).where(Notification.user_id == user.id, ~Notification.read)
+    return (await session.scalars(statement)).one()
+
+
+def update_preferences(user: User, preferences: NotificationPreferences) -> None:
+    user.push_enabled = preferences.push_enabled
+    user.expiry_reminders_enabled = preferences.expiry_reminders_enabled
+
+
+async def _list_recipients(session: AsyncSession, user: User) -> list[tuple[Channel, str]]:
+    recipients = [(Channel.SMS, user.mobile if user.mobile_verified else ""), (Channel.EMAIL, user.email)]
+    settings: Settings = session.info[SETTINGS_KEY]
+    if settings.push_gateway is not None and user.push_enabled:
+        recipients += [(Channel.PUSH, device.token) for device in await list_devices(session, user.id)]
+    return [(channel, address) for channel, address in recipients if address]

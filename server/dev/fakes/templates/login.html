@@ -10,4 +10,5 @@
   <label>Another e-mail address <input name="email" type="email" required></label>
   <button class="primary">Sign in</button>
 </form>
+<form method="post"><button>Cancel</button></form>
 {% endblock %}

@@ -1,0 +1,103 @@
+from pathlib import Path
+
+import pytest
+from sqlalchemy import select
+
+from dev.fakes import apple
+from dev.fakes.mailbox import sent_messages
+from maydan.accounts.models import Role, User
+from maydan.accounts.staff import invite_staff, list_staff
+from maydan.applications.models import Application, Document
+from maydan.licences.models import Licence
+from maydan.payments.models import Payment
+from tests.accounts import oauth
+from tests.accounts.support import sign_in_user
+from tests.support import find_free_port, get_error
+
+
+async def delete_account(client):
+    (await client.delete("/me")).raise_for_status()
+
+
+async def test_profile_is_erased(applicant, session):
+    await delete_account(applicant)
+    user = await session.get_one(User, applicant.user.id)
+    assert (user.full_name, user.id_number, user.mobile, user.email) == ("", "", "", "")
+
+
+async def test_every_session_is_revoked(factory, applicant):
+    other_device = await factory.authenticate_user(applicant.user)
+    await delete_account(applicant)
+    assert get_error(await other_device.get("/me")) == (401, "session_expired")
+
+
+async def test_draft_is_erased_with_its_files(factory, applicant, resources, session):
+    await factory.create_application(applicant)
+    file_path = Path(resources.settings.storage_url, await session.scalar(select(Document.storage_key)))
+    await delete_account(applicant)
+    assert (await session.scalar(select(Application)), list(file_path.parent.glob(file_path.name))) == (
+        None,
+        [],
+    )
+
+
+@pytest.mark.parametrize(
+    ("status", "expected_status"),
+    [
+        ("submitted", "withdrawn"),
+        ("returned", "withdrawn"),
+        ("underReview", "underReview"),
+        ("awaitingPayment", "awaitingPayment"),
+        ("issued", "issued"),
+    ],
+)
+async def test_submitted_application_is_kept(factory, applicant, session, status, expected_status):
+    await factory.create_application(applicant, status)
+    await delete_account(applicant)
+    assert await session.scalar(select(Application.status).join(Document)) == expected_status
+
+
+async def test_licence_and_payment_are_kept(factory, applicant, session):
+    await factory.create_application(applicant, "issued")
+    await delete_account(applicant)
+    assert [len((await session.scalars(select(model))).all()) for model in (Licence, Payment)] == [1, 1]
+
+
+async def test_pending_messages_are_not_delivered(factory, applicant):
+    await factory.create_application(applicant, "submitted")
+    await delete_account(applicant)
+    await factory.deliver_outbox()
+    assert sent_messages == []
+
+
+async def test_another_users_draft_is_untouched(factory, applicant):
+    draft = await factory.create_application(applicant)
+    await delete_account(await factory.create_applicant())
+    assert await applicant.get_json(f"/applications/{draft['id']}") == draft
+
+
+async def test_staff_invitation_is_erased(visitor, session):
+    await invite_staff(session, "user@example.com", "Fahad Al-Hajri", Role.REVIEWER, "SPT")
+    await session.commit()
+    visitor.headers["Authorization"] = f"Bearer {(await sign_in_user(visitor)).json()['accessToken']}"
+    await delete_account(visitor)
+    assert await list_staff(session) == []
+
+
+async def test_next_sign_in_creates_a_new_account(factory):
+    client = await oauth.sign_in_with_apple(factory)
+    user_id = (await client.get_json("/me"))["id"]
+    await delete_account(client)
+    assert (await (await oauth.sign_in_with_apple(factory)).get_json("/me"))["id"] != user_id
+
+
+async def test_apple_token_is_revoked(factory):
+    await delete_account(await oauth.sign_in_with_apple(factory))
+    assert apple.authorized_users == {}
+
+
+async def test_account_remains_while_apple_is_unreachable(factory, resources, monkeypatch):
+    client = await oauth.sign_in_with_apple(factory)
+    monkeypatch.setattr(resources.settings.apple, "auth_url", f"http://127.0.0.1:{find_free_port()}")
+    assert get_error(await client.delete("/me")) == (503, "provider_unavailable")
+    assert (await client.get_json("/me"))["email"] == oauth.EMAIL
