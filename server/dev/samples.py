@@ -1,6 +1,8 @@
 """Valid sample values and files for any service."""
 
+import re
 from datetime import timedelta
+from functools import cache
 from io import BytesIO
 
 from fpdf import FPDF
@@ -12,6 +14,19 @@ from maydan.core.clock import get_today
 
 SAMPLE_ADDRESS = {"zone": "55", "street": "840", "building": "12"}
 SAMPLE_ID_NUMBER = "29063400123"
+_DEFAULT_SAMPLE_TEXT = "Al Bidda"
+# The first pattern that a field's key matches selects its value.
+_SAMPLE_TEXTS = {
+    "member_name": "Hamad Al-Kuwari",
+    "author|writer|playwright": "Salem Al-Binali",
+    "manager|editor|director|chief|consultant|engineer|calligrapher": "Hind Al-Muftah",
+    "countr": "Lebanon",
+    "language": "Arabic and English",
+    "link|domain|web_address": "corniche.example",
+    "_number": "PUB-2026-000214",
+    "printer|publisher|supplier|studios": "Gulf Printing and Publishing",
+    "locations|area|site$": "Souq Waqif and the Corniche",
+}
 
 
 def create_sample_values(fields: list[FieldDef]) -> FormValues:
@@ -26,6 +41,7 @@ def create_sample_file(slot: DocDef) -> tuple[str, bytes]:
     return f"{file_stem}.jpg", create_sample_photo()
 
 
+@cache
 def create_sample_pdf(title: str = "Sample document") -> bytes:
     document = FPDF()
     document.add_page()
@@ -37,6 +53,7 @@ def create_sample_pdf(title: str = "Sample document") -> bytes:
     return bytes(document.output())
 
 
+@cache
 def create_sample_photo() -> bytes:
     image = Image.new("RGB", (600, 800), "#DCF1F9")
     drawing = ImageDraw.Draw(image)
@@ -51,11 +68,16 @@ def _create_sample_value(field: FieldDef) -> str | dict[str, str]:
     match field.type:
         case FieldType.NUMBER:
             return str(max(field.minimum, min(field.maximum, 8)))
+        case FieldType.DATE if field.not_in_future:
+            return "2015-04-12"
         case FieldType.DATE:
             return (get_today() + timedelta(days=45 if field.not_before else 40)).isoformat()
         case FieldType.SELECT:
             return field.options[0].key
         case FieldType.ADDRESS:
             return dict(SAMPLE_ADDRESS)
+        case FieldType.TEXT if field.pattern:
+            return SAMPLE_ID_NUMBER
         case FieldType.TEXT:
-            return SAMPLE_ID_NUMBER if field.pattern else "Al Bidda"
+            texts = (text for pattern, text in _SAMPLE_TEXTS.items() if re.search(pattern, field.key))
+            return next(texts, _DEFAULT_SAMPLE_TEXT)

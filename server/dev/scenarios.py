@@ -1,7 +1,7 @@
 """Brings an application to a status through the real services. The seed and the tests share it."""
 
 from io import BytesIO
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -13,6 +13,7 @@ from maydan.applications.models import Application, ApplicationStatus
 from maydan.applications.schemas import CreateApplicationRequest
 from maydan.applications.service import create_draft, withdraw_application
 from maydan.applications.submission import submit_application
+from maydan.catalogue.definitions import DocDef
 from maydan.catalogue.models import Service
 from maydan.catalogue.values import FormValues
 from maydan.core.storage import FileStorage
@@ -20,7 +21,7 @@ from maydan.payments.gateway import CURRENCY, PaymentReport
 from maydan.payments.models import Payment, PaymentStatus
 from maydan.payments.settlement import apply_report
 from maydan.review import decisions
-from maydan.review.schemas import ApprovalRequest, DecisionRequest
+from maydan.review.schemas import ApprovalRequest, DecisionRequest, ReturnRequest
 from maydan.review.service import open_application
 
 RETURN_NOTE = "The signature on the consent letter is cut off. Please photograph the whole page."
@@ -41,9 +42,15 @@ async def create_complete_draft(
     )
     await create_draft(session, applicant, request)
     for slot in service.required_docs:
-        file_name, content = create_sample_file(slot)
-        await upload_document(session, storage, applicant, request.id, slot, file_name, BytesIO(content))
+        await upload_sample_file(session, storage, applicant, request.id, slot)
     return await session.get_one(Application, request.id)
+
+
+async def upload_sample_file(
+    session: AsyncSession, storage: FileStorage, applicant: User, application_id: UUID, slot: DocDef
+) -> None:
+    file_name, content = create_sample_file(slot)
+    await upload_document(session, storage, applicant, application_id, slot, file_name, BytesIO(content))
 
 
 async def advance_application(
@@ -79,7 +86,7 @@ async def _decide_application(
     version = application.version
     if target is ApplicationStatus.RETURNED:
         await decisions.return_application(
-            session, reviewer, application.id, DecisionRequest(version=version, note=RETURN_NOTE)
+            session, reviewer, application.id, ReturnRequest(version=version, note=RETURN_NOTE)
         )
     elif target is ApplicationStatus.REJECTED:
         await decisions.reject_application(

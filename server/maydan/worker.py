@@ -1,7 +1,9 @@
 """The Celery application. Run `celery -A maydan.worker worker`, and one `celery -A maydan.worker beat`."""
 
 from celery import Celery
+from celery.schedules import crontab
 
+from maydan.applications.tasks import send_expiry_reminders
 from maydan.notifications.tasks import requeue_due_messages
 from maydan.payments.tasks import enqueue_pending_payments
 from maydan.settings import Settings
@@ -16,6 +18,7 @@ app.conf.update(
         for task, schedule in (
             (requeue_due_messages, 15),
             (enqueue_pending_payments, 60),
+            (send_expiry_reminders, crontab(minute=0, hour="9-17")),
         )
     },
 )

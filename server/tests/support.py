@@ -2,23 +2,31 @@
 
 import asyncio
 import socket
-from uuid import uuid4
+from datetime import timedelta
+from uuid import UUID, uuid4
 
 import httpx2
-from sqlalchemy import select
+from sqlalchemy import select, update
+from typer.testing import CliRunner
 
+from dev.samples import create_sample_pdf
 from dev.scenarios import advance_application, create_complete_draft, get_service
 from maydan.accounts.models import Role, User
 from maydan.accounts.sessions import create_auth_session
-from maydan.applications.models import ApplicationStatus
+from maydan.applications.models import Application, ApplicationStatus
 from maydan.catalogue.models import Department
+from maydan.cli import cli
+from maydan.core.clock import get_today
 from maydan.core.text import Language
+from maydan.licences.models import Licence
+from maydan.memberships.models import ClubMembership
 from maydan.notifications.models import OutboxMessage
 from maydan.notifications.outbox import deliver_message
 
 # Three fields (centre_name, machine_count, premises), one document (lease), a fee of 150.00.
 DEFAULT_SERVICE_CODE = "PUB-15"
 FREE_SERVICE_CODE = "PUB-10"
+MEMBERSHIP_SERVICE_CODE = "CLB-01"
 
 
 async def wait_until(condition, timeout_seconds=10):
@@ -40,6 +48,34 @@ def get_error(response):
 
 def get_field_errors(response):
     return {error["field"]: error["code"] for error in response.json()["fieldErrors"]}
+
+
+async def submit_application(client, application):
+    return await client.post(
+        f"/applications/{application['id']}/submit", json={"version": application["version"]}
+    )
+
+
+async def decide_application(client, application, decision, **body):
+    path = f"/review/applications/{application['id']}/{decision}"
+    return await client.post(path, json={"version": application["version"], **body})
+
+
+async def upload_lease(client, application):
+    files = {"file": ("new-lease.pdf", create_sample_pdf("New lease"))}
+    response = await client.post(
+        f"/applications/{application['id']}/documents", data={"docKey": "lease"}, files=files
+    )
+    response.raise_for_status()
+
+
+async def start_renewal(client, licence):
+    return await client.post(f"/licences/{licence['id']}/renewal", json={"id": str(uuid4())})
+
+
+async def revoke_licence(licence, reason="Issued in error."):
+    arguments = ["licence", "revoke", licence["number"], "--reason", reason]
+    return await asyncio.to_thread(CliRunner().invoke, cli, arguments)
 
 
 class ApiClient(httpx2.AsyncClient):
@@ -67,12 +103,12 @@ class Factory:
         }
         return await self._create_user(**columns | column_overrides)
 
-    async def create_staff(self, role, department_code=None):
+    async def create_staff(self, role, department_code=None, full_name="Maryam Al-Sulaiti"):
         async with self.resources.session_factory() as session:
             department_id = await session.scalar(
                 select(Department.id).where(Department.code == department_code)
             )
-        return await self._create_user(full_name="Maryam Al-Sulaiti", role=role, department_id=department_id)
+        return await self._create_user(full_name=full_name, role=role, department_id=department_id)
 
     async def authenticate_user(self, user):
         """Return a client with a new session of `user`."""
@@ -92,7 +128,6 @@ class Factory:
         self, applicant, status="draft", service_code=DEFAULT_SERVICE_CODE, **values
     ):
         """Return the API's JSON of a complete application. The department's first reviewer handles it."""
-        target = ApplicationStatus(status)
         async with self.resources.session_factory() as session:
             service = await get_service(session, service_code)
             department = await session.get_one(Department, service.department_id)
@@ -101,10 +136,29 @@ class Factory:
             application = await create_complete_draft(
                 session, self.resources.storage, applicant.user, service_code, values
             )
-            while application.status is not target:
-                await advance_application(session, application, target)
             await session.commit()
-        return await applicant.get_json(f"/applications/{application.id}")
+        return await self.advance_application(applicant, {"id": str(application.id)}, status)
+
+    async def advance_application(self, applicant, application, status):
+        target = ApplicationStatus(status)
+        async with self.resources.session_factory.begin() as session:
+            row = await session.get_one(Application, UUID(application["id"]))
+            while row.status is not target:
+                await advance_application(session, row, target)
+        return await applicant.get_json(f"/applications/{row.id}")
+
+    async def create_licence(self, applicant, service_code=DEFAULT_SERVICE_CODE, days_left=None, **values):
+        """Return the API's JSON of an issued licence. `days_left` moves its term to end in that many days."""
+        application = await self.create_application(applicant, "issued", service_code, **values)
+        if days_left is not None:
+            valid_to = get_today() + timedelta(days=days_left)
+            term = {"valid_from": valid_to - timedelta(days=364), "valid_to": valid_to}
+            async with self.resources.session_factory.begin() as session:
+                for model in (Licence, ClubMembership):
+                    await session.execute(
+                        update(model).where(model.application_id == UUID(application["id"])).values(term)
+                    )
+        return await applicant.get_json(f"/licences/{application['licence']['id']}")
 
     async def deliver_outbox(self):
         """Do the worker's job for every outbox row."""

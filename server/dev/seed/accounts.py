@@ -19,11 +19,26 @@ async def seed_accounts(session: AsyncSession) -> dict[Login, User]:
     _complete_profile(users[logins.APPLICANT], IdType.PERSONAL, "29063400123", "+97433123456")
     _complete_profile(users[logins.COMPANY], IdType.COMPANY, "104522", "+97455654321")
     staff_departments = [(login, code) for code, login in logins.REVIEWERS.items()]
-    for login, department_code in (*staff_departments, (logins.EDITOR, None)):
+    for login, department_code in (
+        *staff_departments,
+        (logins.SECOND_PUB_REVIEWER, "PUB"),
+        (logins.EDITOR, None),
+    ):
         role = Role.REVIEWER if department_code else Role.EDITOR
         await invite_staff(session, login.email, login.full_name, role, department_code)
         await bind_invitation(session, users[login], login.email)
     return users
+
+
+async def create_applicant(session: AsyncSession, full_name: str, index: int) -> User:
+    """Create an applicant who has no test login. `index` makes the numbers and the address distinct."""
+    user = User(full_name=full_name, email=f"applicant{index}@example.com", language=Language.ARABIC)
+    _complete_profile(
+        user, IdType.PERSONAL, f"2{70 + index}634{1000 + 137 * index:05}", f"+974661200{index:02}"
+    )
+    session.add(user)
+    await session.flush()
+    return user
 
 
 async def _create_user(session: AsyncSession, login: Login) -> User:

@@ -1,80 +1,96 @@
-from dataclasses import dataclass
 from datetime import timedelta
 
 import time_machine
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.logins import APPLICANT, COMPANY, Login
-from dev.scenarios import advance_application, create_complete_draft
+from dev.logins import REVIEWERS, Login
+from dev.scenarios import advance_application, create_complete_draft, upload_sample_file
+from dev.seed.accounts import create_applicant
+from dev.seed.demo_applications import DEMO_APPLICATIONS, Demo
 from maydan.accounts.models import User
-from maydan.applications.models import ApplicationStatus as Status
-from maydan.catalogue.values import FormValues
+from maydan.applications.documents import get_slot
+from maydan.applications.models import Application, ApplicationStatus, FlagTarget
+from maydan.applications.queries import get_definition
+from maydan.applications.revocation import revoke_licence
 from maydan.core.clock import get_now
 from maydan.core.storage import FileStorage
+from maydan.licences.models import Licence
+from maydan.review.decisions import return_application
+from maydan.review.reply_templates import create_template
+from maydan.review.schemas import ReplyTemplateRequest, ReturnRequest
+from maydan.review.service import open_application
 
 TRANSITION_INTERVAL = timedelta(hours=5, minutes=17)
-
-
-@dataclass(frozen=True)
-class DemoApplication:
-    age_days: int
-    login: Login
-    service_code: str
-    status: Status
-    values: FormValues
-
-
-# Oldest first, so that references ascend with time.
-DEMO_APPLICATIONS = (
-    DemoApplication(330, COMPANY, "PUB-02", Status.ISSUED, {"imprint_name": "دار اللؤلؤة"}),
-    DemoApplication(60, APPLICANT, "PUB-16", Status.ISSUED, {"employer": "Corniche Weekly"}),
-    DemoApplication(
-        40, APPLICANT, "PUB-06", Status.REJECTED, {"title": "Dhow", "editor_name": "Noora Al-Kuwari"}
+CORRECTION_NOTE = "Please correct what is marked and send the request again."
+REPLY_TEMPLATES = (
+    (CORRECTION_NOTE, "يرجى تعديل البنود المحددة ثم إعادة إرسال الطلب."),
+    (
+        "The photo is not readable. Please photograph the whole page.",
+        "الصورة غير واضحة. يرجى تصوير الصفحة كاملة.",
     ),
-    DemoApplication(30, APPLICANT, "PUB-30", Status.WITHDRAWN, {"studio_name": "Souq Light Studio"}),
-    DemoApplication(16, COMPANY, "SPT-11", Status.SUBMITTED, {"event_name": "بطولة اللؤلؤة للناشئين"}),
-    DemoApplication(12, COMPANY, "PUB-13", Status.SUBMITTED, {"fair_name": "معرض الوكرة لكتاب الطفل"}),
-    DemoApplication(
-        9,
-        COMPANY,
-        "BRD-03",
-        Status.SUBMITTED,
-        {"service_name": "حكايات مسموعة", "web_address": "hikayat.example"},
+    (
+        "This document has expired. Please attach a valid one.",
+        "هذا المستند منتهي الصلاحية. يرجى إرفاق مستند ساري المفعول.",
     ),
-    DemoApplication(7, COMPANY, "ART-05", Status.SUBMITTED, {"event_name": "أمسية شعر البحر"}),
-    DemoApplication(
-        5,
-        APPLICANT,
-        "RES-02",
-        Status.SUBMITTED,
-        {"study_title": "Songs of the pearl divers", "institution": "Gulf Heritage Society"},
-    ),
-    DemoApplication(
-        4,
-        APPLICANT,
-        "PUB-14",
-        Status.UNDER_REVIEW,
-        {"office_name": "Bayan Translation", "language_pairs": "Arabic and English"},
-    ),
-    DemoApplication(3, APPLICANT, "SPT-12", Status.AWAITING_PAYMENT, {"employer": "Al Bidda Academy"}),
-    DemoApplication(
-        2,
-        APPLICANT,
-        "ART-06",
-        Status.RETURNED,
-        {"play_title": "The Pearl Diver", "playwright": "Salem Al-Binali", "director": "Noora Al-Kuwari"},
-    ),
-    DemoApplication(1, APPLICANT, "PUB-03", Status.DRAFT, {"shop_name": "Msheireb Books"}),
+    ("The name does not match the ID.", "الاسم لا يطابق البطاقة الشخصية."),
 )
 
 
 async def seed_applications(session: AsyncSession, storage: FileStorage, users: dict[Login, User]) -> None:
-    for demo in DEMO_APPLICATIONS:
+    for login in REVIEWERS.values():
+        for text_en, text_ar in REPLY_TEMPLATES:
+            await create_template(
+                session, users[login], ReplyTemplateRequest(text_ar=text_ar, text_en=text_en)
+            )
+    names = sorted({demo.applicant for demo in DEMO_APPLICATIONS if isinstance(demo.applicant, str)})
+    applicants = {name: await create_applicant(session, name, index) for index, name in enumerate(names)}
+
+    # Oldest first, so that references ascend with time.
+    for demo in sorted(DEMO_APPLICATIONS, key=lambda demo: -demo.age_days):
+        applicant = applicants[demo.applicant] if isinstance(demo.applicant, str) else users[demo.applicant]
         with time_machine.travel(get_now() - timedelta(days=demo.age_days)) as clock:
             application = await create_complete_draft(
-                session, storage, users[demo.login], demo.service_code, demo.values
+                session, storage, applicant, demo.service_code, demo.values
             )
             while application.status is not demo.status:
                 clock.shift(TRANSITION_INTERVAL)
-                await advance_application(session, application, demo.status)
+                await _advance_demo(session, application, demo, users)
                 await session.flush()
+            clock.shift(timedelta(days=demo.age_days // 2))
+            await _complete_demo(session, storage, applicant, application, demo)
+            await session.flush()
+
+
+async def _advance_demo(
+    session: AsyncSession, application: Application, demo: Demo, users: dict[Login, User]
+) -> None:
+    if application.status is ApplicationStatus.SUBMITTED and demo.reviewer:
+        await open_application(session, users[demo.reviewer], application.id)
+    elif application.status is ApplicationStatus.UNDER_REVIEW and demo.flags:
+        request = ReturnRequest(version=application.version, note=CORRECTION_NOTE, flags=demo.flags)
+        await return_application(
+            session, await session.get_one(User, application.reviewer_id), application.id, request
+        )
+    else:
+        await advance_application(session, application, demo.status)
+
+
+async def _complete_demo(
+    session: AsyncSession, storage: FileStorage, applicant: User, application: Application, demo: Demo
+) -> None:
+    """Apply what follows `demo.status`: a revocation, or a correction and its resubmission."""
+    if demo.revocation_reason is not None:
+        numbers = await session.scalars(
+            select(Licence.number).where(Licence.application_id == application.id)
+        )
+        await revoke_licence(session, numbers.one(), demo.revocation_reason)
+    if demo.corrected_values is not None:
+        slots = (await get_definition(session, application)).required_docs
+        for flag in demo.flags:
+            if flag.target is FlagTarget.DOCUMENT:
+                await upload_sample_file(
+                    session, storage, applicant, application.id, get_slot(slots, flag.key)
+                )
+        application.values = application.values | demo.corrected_values
+        await advance_application(session, application, ApplicationStatus.SUBMITTED)

@@ -20,7 +20,6 @@ from maydan.core.storage import FileStorage
 from maydan.core.text import normalize_text
 from maydan.core.uploads import MimeType, inspect_file
 
-_BYTES_PER_MB = 1024 * 1024
 _MAX_FILE_STEM_LENGTH = 100
 _FILE_EXTENSIONS: dict[MimeType, str] = {"application/pdf": ".pdf", "image/jpeg": ".jpg", "image/png": ".png"}
 
@@ -51,7 +50,7 @@ async def upload_document(
     source: BinaryIO,
 ) -> Document:
     """Store the bytes, then replace the slot's document. A failure keeps the previous document."""
-    inspected_file = await to_thread.run_sync(inspect_file, source, slot.max_mb * _BYTES_PER_MB)
+    inspected_file = await to_thread.run_sync(inspect_file, source, slot.max_bytes)
     if inspected_file.mime not in slot.mime_types:
         raise UnprocessableError(
             "file_type_not_allowed", f"mime={inspected_file.mime} is not allowed for docKey={slot.key}"

@@ -1,12 +1,13 @@
 from http import HTTPStatus
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Request
+from fastapi import APIRouter, Query, Request
 from fastapi.responses import StreamingResponse
 
 from maydan.accounts.dependencies import CurrentUser
-from maydan.applications import documents
-from maydan.applications.schemas import DocumentResponse
+from maydan.applications import document_reuse, documents
+from maydan.applications.schemas import AttachDocumentRequest, DocumentResponse
 from maydan.catalogue.definitions import Key
 from maydan.core.dependencies import AppResources, DatabaseSession
 from maydan.core.downloads import get_download_headers
@@ -31,6 +32,31 @@ async def upload_document(
             session, resources.storage, user, application_id, slot, upload.file_name, upload.content
         )
     return DocumentResponse.model_validate(document)
+
+
+@router.get("/documents/reusable")
+async def list_reusable_documents(
+    session: DatabaseSession,
+    user: CurrentUser,
+    service_id: Annotated[UUID, Query(alias="serviceId")],
+    application_id: Annotated[UUID | None, Query(alias="applicationId")] = None,
+) -> list[DocumentResponse]:
+    """Earlier documents that fit the service's slots, newest first, without those of `applicationId`."""
+    return await document_reuse.list_reusable_documents(session, user, service_id, application_id)
+
+
+@router.put("/applications/{application_id}/documents/{doc_key}")
+async def attach_document(
+    session: DatabaseSession,
+    user: CurrentUser,
+    application_id: UUID,
+    doc_key: Key,
+    body: AttachDocumentRequest,
+) -> DocumentResponse:
+    """Replace the document of the slot with an earlier one, without an upload."""
+    return await document_reuse.attach_document(
+        session, user, application_id, doc_key, body.source_document_id
+    )
 
 
 @router.delete("/applications/{application_id}/documents/{doc_key}", status_code=HTTPStatus.NO_CONTENT)

@@ -2,13 +2,14 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from maydan.accounts.models import User
 from maydan.applications.models import Application, ApplicationStatus
 from maydan.applications.queries import is_owned_by
 from maydan.applications.schemas import ActionCounts, ApplicationFields, ApplicationFilter, ApplicationSummary
+from maydan.catalogue.definitions import ServiceKind
 from maydan.catalogue.models import Service
 from maydan.core.pagination import Keyset, Page, PageRequest
 from maydan.licences.models import Licence
@@ -26,6 +27,9 @@ SUMMARY_COLUMNS = (
     *(Application.__table__.columns[name] for name in ApplicationFields.model_fields),
     Service.name_ar.label("service_name_ar"),
     Service.name_en.label("service_name_en"),
+    case((Service.kind == ServiceKind.MEMBERSHIP, Application.values["member_name"].as_string())).label(
+        "member_name"
+    ),
 )
 _SELECT_SUMMARIES = (
     select(*SUMMARY_COLUMNS, Licence.valid_to.label("licence_valid_to"))

@@ -13,6 +13,7 @@ from maydan.catalogue.values import FormValues
 from maydan.core.clock import get_now
 from maydan.core.database import Base, Entity, TypedJson
 from maydan.core.schemas import Schema
+from maydan.core.text import Language
 
 
 class ApplicationStatus(StrEnum):
@@ -34,6 +35,27 @@ class ApplicantDetails(Schema):
     email: str
 
 
+class LocalizedText(Schema):
+    """A reviewer's text. It is a copy, so editing or deleting a reply template does not change it."""
+
+    ar: str
+    en: str
+
+    def get_text(self, language: Language) -> str:
+        return self.ar if language is Language.ARABIC else self.en
+
+
+class FlagTarget(StrEnum):
+    FIELD = "field"
+    DOCUMENT = "document"
+
+
+class CorrectionFlag(Schema):
+    target: FlagTarget
+    key: str
+    comment: LocalizedText
+
+
 class Application(Entity):
     __tablename__ = "applications"
     __table_args__ = (
@@ -48,6 +70,16 @@ class Application(Entity):
             "id",
             postgresql_where=text("status IN ('submitted', 'underReview')"),
         ),
+        Index(None, "department_id", "decided_at", "id", postgresql_where=text("decided_at IS NOT NULL")),
+        Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}),
+        Index(
+            "uq_applications_renewal",
+            "renewed_application_id",
+            unique=True,
+            postgresql_where=text(
+                "renewed_application_id IS NOT NULL AND status NOT IN ('rejected', 'withdrawn')"
+            ),
+        ),
     )
 
     applicant_id: Mapped[UUID] = mapped_column(ForeignKey(User.id))
@@ -57,6 +89,9 @@ class Application(Entity):
     values: Mapped[FormValues] = mapped_column(TypedJson(FormValues))
     created_at: Mapped[datetime] = mapped_column(default=get_now)
     updated_at: Mapped[datetime] = mapped_column(default=get_now)
+    renewed_application_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("applications.id"), doc="The application whose licence this one renews."
+    )
 
     # Set at the first submission, and kept by resubmissions.
     reference: Mapped[str | None] = mapped_column(unique=True)
@@ -67,16 +102,21 @@ class Application(Entity):
     # Set at each submission.
     applicant_details: Mapped[ApplicantDetails | None] = mapped_column(TypedJson(ApplicantDetails))
     expected_decision_date: Mapped[date | None]
+    search_text: Mapped[str | None]
 
     # Set by review.
     reviewer_id: Mapped[UUID | None] = mapped_column(ForeignKey(User.id))
-    reviewer_note: Mapped[str | None]
+    reviewer_note: Mapped[LocalizedText | None] = mapped_column(TypedJson(LocalizedText))
+    correction_count: Mapped[int] = mapped_column(default=0, server_default="0")
     fee_qar: Mapped[Decimal | None]
     decided_at: Mapped[datetime | None]
 
 
 class Document(Entity):
-    """An uploaded file. A replaced document remains while a `Submission` refers to it."""
+    """An uploaded file. A replaced document remains while a `Submission` refers to it.
+
+    A reused document is a copy of the row, so several rows can have the same `storage_key`.
+    """
 
     __tablename__ = "documents"
     __table_args__ = (
@@ -113,6 +153,9 @@ class Submission(Entity):
     application_version: Mapped[int] = mapped_column(doc="The version that the submit request named.")
     values: Mapped[FormValues] = mapped_column(TypedJson(FormValues))
     document_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
+    flags: Mapped[list[CorrectionFlag]] = mapped_column(
+        TypedJson(list[CorrectionFlag]), default=list, server_default="[]", doc="Set when it is returned."
+    )
     submitted_at: Mapped[datetime] = mapped_column(default=get_now)
 
 
@@ -125,7 +168,7 @@ class StatusEvent(Entity):
     from_status: Mapped[ApplicationStatus]
     to_status: Mapped[ApplicationStatus]
     actor_id: Mapped[UUID] = mapped_column(ForeignKey(User.id))
-    note: Mapped[str | None]
+    note: Mapped[LocalizedText | None] = mapped_column(TypedJson(LocalizedText))
     at: Mapped[datetime] = mapped_column(default=get_now)
 
 

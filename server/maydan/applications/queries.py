@@ -18,6 +18,7 @@ from maydan.catalogue.definitions import ServiceDefinition
 from maydan.catalogue.models import Service
 from maydan.catalogue.values import FormValues
 from maydan.core.errors import NotFoundError
+from maydan.core.text import Language
 
 
 def is_owned_by(user: User) -> ColumnElement[bool]:
@@ -55,18 +56,31 @@ async def list_current_documents(session: AsyncSession, application: Application
     return (await session.scalars(statement)).all()
 
 
-async def get_latest_submission(session: AsyncSession, application: Application) -> Submission:
+async def list_latest_submissions(session: AsyncSession, application: Application) -> Sequence[Submission]:
+    """Return the last two submissions, newest first."""
     statement = (
         select(Submission)
         .where(Submission.application_id == application.id)
         .order_by(Submission.application_version.desc())
-        .limit(1)
+        .limit(2)
     )
-    return (await session.scalars(statement)).one()
+    return (await session.scalars(statement)).all()
+
+
+async def get_latest_submission(session: AsyncSession, application: Application) -> Submission:
+    return (await list_latest_submissions(session, application))[0]
+
+
+async def list_submitted_documents(session: AsyncSession, submission: Submission) -> Sequence[Document]:
+    return (await session.scalars(select(Document).where(Document.id.in_(submission.document_ids)))).all()
 
 
 async def describe_content(
-    session: AsyncSession, application: Application, values: FormValues, documents: Sequence[Document]
+    session: AsyncSession,
+    application: Application,
+    values: FormValues,
+    documents: Sequence[Document],
+    language: Language,
 ) -> ApplicationContent:
     events = await session.scalars(
         select(StatusEvent)
@@ -78,6 +92,16 @@ async def describe_content(
         definition=await get_definition(session, application),
         values=values,
         documents=[DocumentResponse.model_validate(document) for document in documents],
-        events=[StatusEventResponse.model_validate(event) for event in events],
-        reviewer_note=application.reviewer_note,
+        events=[_describe_event(event, language) for event in events],
+        reviewer_note=application.reviewer_note.get_text(language) if application.reviewer_note else None,
+    )
+
+
+def _describe_event(event: StatusEvent, language: Language) -> StatusEventResponse:
+    return StatusEventResponse(
+        id=event.id,
+        from_status=event.from_status,
+        to_status=event.to_status,
+        note=event.note.get_text(language) if event.note else None,
+        at=event.at,
     )

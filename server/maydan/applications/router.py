@@ -4,13 +4,15 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from maydan.accounts.dependencies import CurrentApplicant, CurrentUser
-from maydan.applications import listing, service, submission
+from maydan.applications import listing, prefilled_drafts, service, submission
+from maydan.applications.licences_router import router as licences_router
 from maydan.applications.schemas import (
     ActionCounts,
     ApplicationFilter,
     ApplicationResponse,
     ApplicationSummary,
     CreateApplicationRequest,
+    NewDraftRequest,
     UpdateValuesRequest,
     VersionRequest,
 )
@@ -18,6 +20,7 @@ from maydan.core.dependencies import DatabaseSession
 from maydan.core.pagination import Page, PageParameters
 
 router = APIRouter(tags=["applications"])
+router.include_router(licences_router)
 
 
 @router.get("/applications")
@@ -69,3 +72,11 @@ async def withdraw_application(
     session: DatabaseSession, user: CurrentUser, application_id: UUID, body: VersionRequest
 ) -> ApplicationResponse:
     return await service.withdraw_application(session, user, application_id, body.version)
+
+
+@router.post("/applications/{application_id}/copy")
+async def copy_application(
+    session: DatabaseSession, user: CurrentApplicant, application_id: UUID, body: NewDraftRequest
+) -> ApplicationResponse:
+    """Apply again: create a draft with the answers and documents of a rejected or withdrawn application."""
+    return await prefilled_drafts.copy_application(session, user, application_id, body.id)

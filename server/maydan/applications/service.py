@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from maydan.accounts.models import User
+from maydan.applications.corrections import list_open_flags
 from maydan.applications.models import Application
 from maydan.applications.queries import describe_content, get_application, is_owned_by, list_current_documents
 from maydan.applications.schemas import ApplicationResponse, CreateApplicationRequest, UpdateValuesRequest
@@ -25,10 +26,13 @@ from maydan.licences.schemas import LicenceSummary
 
 async def describe_application(session: AsyncSession, application: Application) -> ApplicationResponse:
     documents = await list_current_documents(session, application)
-    content = await describe_content(session, application, application.values, documents)
+    language = (await session.get_one(User, application.applicant_id)).language
+    content = await describe_content(session, application, application.values, documents, language)
     licence = await session.scalar(select(Licence).where(Licence.application_id == application.id))
     return ApplicationResponse(
-        **dict(content), licence=LicenceSummary.model_validate(licence) if licence else None
+        **dict(content),
+        flags=await list_open_flags(session, application, documents, language),
+        licence=LicenceSummary.model_validate(licence) if licence else None,
     )
 
 

@@ -9,7 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from maydan.accounts.models import User
 from maydan.applications.models import ApplicantDetails, Application, ReferenceCounter, Submission
 from maydan.applications.queries import get_application, get_definition, is_owned_by, list_current_documents
+from maydan.applications.renewal_rules import check_renewal_rules
 from maydan.applications.schemas import ApplicationResponse
+from maydan.applications.search import create_search_text
 from maydan.applications.service import describe_application
 from maydan.applications.transitions import Action, apply_transition, require_editable, require_version
 from maydan.catalogue.definitions import ServiceDefinition
@@ -34,6 +36,7 @@ async def submit_application(
 
     definition = await get_definition(session, application)
     values, document_ids = await _validate_content(session, application, definition)
+    await check_renewal_rules(session, application, definition, values)
     if application.reference is None:
         await _register_application(session, application, definition)
     application.values = values
@@ -41,6 +44,8 @@ async def submit_application(
     application.expected_decision_date = add_working_days(get_today(), definition.processing_days)
     application.reviewer_id = None
     application.reviewer_note = None
+    application.correction_count = 0
+    application.search_text = create_search_text(application)
     session.add(
         Submission(
             application_id=application.id,

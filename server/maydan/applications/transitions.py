@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from maydan.accounts.models import User
 from maydan.applications.issuance import issue_licence
-from maydan.applications.models import Application, ApplicationStatus, StatusEvent
+from maydan.applications.models import Application, ApplicationStatus, LocalizedText, StatusEvent
 from maydan.applications.queries import get_definition
 from maydan.core.clock import get_now
 from maydan.core.errors import ConflictError
@@ -76,7 +76,11 @@ def increment_version(application: Application) -> None:
 
 
 async def apply_transition(
-    session: AsyncSession, application: Application, action: Action, actor_id: UUID, note: str | None = None
+    session: AsyncSession,
+    application: Application,
+    action: Action,
+    actor_id: UUID,
+    note: LocalizedText | None = None,
 ) -> None:
     """Change the status of a locked `application`, with its event, licence and notifications."""
     from_status = application.status

@@ -40,8 +40,26 @@ class FieldType(StrEnum):
     ADDRESS = "address"
 
 
+class ServiceKind(StrEnum):
+    LICENCE = "licence"
+    MEMBERSHIP = "membership"
+
+
+# The fields that the membership rules read.
+_MEMBERSHIP_FIELD_TYPES = {
+    "club": FieldType.SELECT,
+    "membership_type": FieldType.SELECT,
+    "member_name": FieldType.TEXT,
+    "member_id_number": FieldType.TEXT,
+    "birth_date": FieldType.DATE,
+    "address": FieldType.ADDRESS,
+}
+
+
 class OptionDef(LabelledDefinition):
-    pass
+    address: dict[Key, str] | None = Field(
+        default=None, description="A club's address, with which the form prefills its address field."
+    )
 
 
 class FieldDef(LabelledDefinition):
@@ -55,6 +73,7 @@ class FieldDef(LabelledDefinition):
         default=None, description="Format of a text field that holds digits, such as an ID number."
     )
     not_before: Key | None = Field(default=None, description="Key of the date field that this date follows.")
+    not_in_future: bool = Field(default=False, description="Whether a date after today is out of range.")
     prefill: Literal["fullName", "idNumber"] | None = Field(
         default=None, description="The profile value that a new draft starts with."
     )
@@ -70,6 +89,9 @@ class FieldDef(LabelledDefinition):
         if self.type is FieldType.ADDRESS and not self.parts:
             self.parts = ADDRESS_PARTS
         return self
+
+    def get_option(self, key: str) -> OptionDef:
+        return next(option for option in self.options if option.key == key)
 
 
 def _define_address_number(key: str, label_ar: str, label_en: str, maximum: int) -> FieldDef:
@@ -91,11 +113,16 @@ class DocDef(LabelledDefinition):
     mime_types: list[MimeType] = Field(default=["application/pdf", "image/jpeg", "image/png"], min_length=1)
     max_mb: int = Field(default=MAX_DOCUMENT_MB, ge=1, le=MAX_DOCUMENT_MB)
 
+    @property
+    def max_bytes(self) -> int:
+        return self.max_mb * 1024 * 1024
+
 
 class ServiceDefinition(Definition):
     """A service as the catalogue files declare it, and as a submitted application retains it."""
 
     code: Annotated[str, StringConstraints(pattern=r"^[A-Z]{3}-[0-9]{2,}$")]
+    kind: ServiceKind = ServiceKind.LICENCE
     name_ar: Label
     name_en: Label
     description_ar: Label
@@ -117,6 +144,23 @@ class ServiceDefinition(Definition):
                     f"notBefore={field.not_before} of field {field.key} must link two date fields"
                 )
         return self
+
+    @model_validator(mode="after")
+    def validate_membership(self) -> Self:
+        if self.kind is not ServiceKind.MEMBERSHIP:
+            return self
+        field_types = {field.key: field.type for field in self.fields if field.required}
+        for key, field_type in _MEMBERSHIP_FIELD_TYPES.items():
+            if field_types.get(key) is not field_type:
+                raise ValueError(f"kind=membership needs a required field key={key} of type={field_type}")
+        if {option.key for option in self.get_field("membership_type").options} != {"new", "renewal"}:
+            raise ValueError("the option keys of field membership_type must be new and renewal")
+        if self.validity_months is None:
+            raise ValueError("kind=membership needs validityMonths")
+        return self
+
+    def get_field(self, key: str) -> FieldDef:
+        return next(field for field in self.fields if field.key == key)
 
 
 class DepartmentDefinition(Definition):

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from maydan.catalogue.definitions import DocDef, FieldDef
+from maydan.catalogue.definitions import DocDef, FieldDef, ServiceKind
 from maydan.core.database import Entity, TypedJson
 
 
@@ -26,6 +26,7 @@ class Service(Entity):
 
     department_id: Mapped[UUID] = mapped_column(ForeignKey(Department.id))
     code: Mapped[str] = mapped_column(unique=True)
+    kind: Mapped[ServiceKind] = mapped_column(server_default=ServiceKind.LICENCE.value)
     name_ar: Mapped[str]
     name_en: Mapped[str]
     description_ar: Mapped[str]

@@ -7,6 +7,7 @@ from typing import Annotated
 from pydantic import AfterValidator, StringConstraints
 
 from maydan.catalogue.definitions import MAX_TEXT_LENGTH, FieldDef, FieldType, Key
+from maydan.core.clock import get_today
 from maydan.core.errors import FieldErrorCode
 from maydan.core.text import normalize_digits, normalize_number, normalize_text, remove_control_characters
 
@@ -70,7 +71,7 @@ def _parse_scalar(field: FieldDef, text: str) -> str:
         case FieldType.NUMBER:
             return _parse_number(field, normalize_number(text))
         case FieldType.DATE:
-            return _parse_date(normalize_digits(text))
+            return _parse_date(field, normalize_digits(text))
         case FieldType.SELECT:
             _require(any(option.key == text for option in field.options), FieldErrorCode.INVALID)
         case _:
@@ -87,12 +88,14 @@ def _parse_number(field: FieldDef, text: str) -> str:
     return str(int(text))
 
 
-def _parse_date(text: str) -> str:
+def _parse_date(field: FieldDef, text: str) -> str:
     _require(_ISO_DATE.fullmatch(text) is not None, FieldErrorCode.INVALID)
     try:
-        return date.fromisoformat(text).isoformat()
+        value = date.fromisoformat(text)
     except ValueError as error:
         raise _InvalidValueError(FieldErrorCode.INVALID) from error
+    _require(not (field.not_in_future and value > get_today()), FieldErrorCode.OUT_OF_RANGE)
+    return value.isoformat()
 
 
 def _require(condition: bool, code: FieldErrorCode) -> None:

@@ -1,14 +1,16 @@
 """The ministry's bilingual A4 page. Lengths are millimetres."""
 
-from datetime import datetime
+from datetime import date, datetime
 from pathlib import Path
-from typing import Literal, cast
+from typing import Literal, Self, cast
 
 import segno
 from fpdf import FPDF, Align, XPos, YPos
 from fpdf.enums import MethodReturnValue
 
+from maydan.core.formatting import format_date
 from maydan.core.schemas import Schema
+from maydan.core.text import Language
 
 FontName = Literal[
     "Amiri-Bold", "PlayfairDisplay-Bold", "IBMPlexSansArabic-Regular", "IBMPlexSansArabic-SemiBold"
@@ -26,10 +28,12 @@ SECONDARY_TEXT_COLOR = "#655D62"
 RULE_COLOR = "#E6DFDB"
 
 MARGIN = 24
-_FONT_DIRECTORY = Path(__file__).parent / "fonts"
+FONT_DIRECTORY = Path(__file__).parent / "fonts"
 _LINE_HEIGHT_PER_POINT = 0.56
 _LABEL_WIDTH = 40
-_ROW_PADDING = 1.5
+_MIN_ROW_PADDING = 1.5
+_MAX_ROW_PADDING = 4.5
+_VALUE_FONT_SIZE = 9.5
 
 
 class BilingualRow(Schema):
@@ -39,6 +43,19 @@ class BilingualRow(Schema):
     label_en: str
     value_ar: str
     value_en: str
+
+    @classmethod
+    def from_text(cls, label_ar: str, label_en: str, value: str) -> Self:
+        return cls(label_ar=label_ar, label_en=label_en, value_ar=value, value_en=value)
+
+    @classmethod
+    def from_date(cls, label_ar: str, label_en: str, value: date) -> Self:
+        value_ar, value_en = format_date(value, Language.ARABIC), format_date(value, Language.ENGLISH)
+        return cls(label_ar=label_ar, label_en=label_en, value_ar=value_ar, value_en=value_en)
+
+    @property
+    def value(self) -> str:
+        return self.value_en if self.value_en == self.value_ar else f"{self.value_ar}\n{self.value_en}"
 
 
 class MinistryDocument(FPDF):
@@ -50,7 +67,7 @@ class MinistryDocument(FPDF):
         self.set_author("Ministry of Culture and Sports")
         self.set_creation_date(created_at)
         for font_name in (ARABIC_HEADING_FONT, ENGLISH_HEADING_FONT, BODY_FONT, STRONG_FONT):
-            self.add_font(font_name, fname=_FONT_DIRECTORY / f"{font_name}.ttf")
+            self.add_font(font_name, fname=FONT_DIRECTORY / f"{font_name}.ttf")
         self.set_fallback_fonts([BODY_FONT, ARABIC_HEADING_FONT], exact_match=False)
         self.set_text_shaping(True)
         self.set_margins(MARGIN, MARGIN)
@@ -86,12 +103,28 @@ class MinistryDocument(FPDF):
         for paragraph in text.splitlines():
             self.multi_cell(width, line_height, paragraph, align=align, new_x=XPos.LEFT, new_y=YPos.NEXT)
 
-    def write_row(self, row: BilingualRow) -> None:
+    def write_title(self, title_ar: str, title_en: str, number: str) -> None:
+        self.write_text(title_ar, ARABIC_HEADING_FONT, 24, MAROON)
+        self.write_text(title_en, ENGLISH_HEADING_FONT, 17, MAROON)
+        self.write_text(number, STRONG_FONT, 12, SECONDARY_TEXT_COLOR)
+        self.ln(4)
+
+    def write_table(self, rows: list[BilingualRow], reserved_height: float) -> None:
+        """Spread and centre `rows` between the cursor and the page's last `reserved_height`."""
+        spare_height = self.page_break_trigger - reserved_height - self.y
+        spare_height -= sum(self._measure_value_height(row.value) for row in rows)
+        padding = max(_MIN_ROW_PADDING, min(_MAX_ROW_PADDING, spare_height / (2 * len(rows) + 2)))
+        margin = max(0.0, spare_height / 2 - padding * len(rows))
+        self.ln(margin)
+        self.draw_rule()
+        for row in rows:
+            self._write_row(row, padding)
+        self.ln(margin)
+
+    def _write_row(self, row: BilingualRow, padding: float) -> None:
         """Write the English label, the value and the Arabic label side by side, above a rule."""
-        value = row.value_en if row.value_en == row.value_ar else f"{row.value_ar}\n{row.value_en}"
-        value_width = self.epw - 2 * _LABEL_WIDTH
-        self.reserve_height(self._measure_value_height(value, value_width) + 2 * _ROW_PADDING)
-        top = bottom = self.y + _ROW_PADDING
+        self.reserve_height(self._measure_value_height(row.value) + 2 * padding)
+        top = bottom = self.y + padding
         for text, offset, align in (
             (row.label_en, 0, Align.L),
             (row.label_ar, self.epw - _LABEL_WIDTH, Align.R),
@@ -100,8 +133,8 @@ class MinistryDocument(FPDF):
             self.write_text(text, BODY_FONT, 8.5, SECONDARY_TEXT_COLOR, width=_LABEL_WIDTH, align=align)
             bottom = max(bottom, self.y)
         self.set_xy(MARGIN + _LABEL_WIDTH, top)
-        self.write_text(value, STRONG_FONT, 9.5, width=value_width)
-        self.set_y(max(bottom, self.y) + _ROW_PADDING)
+        self.write_text(row.value, STRONG_FONT, _VALUE_FONT_SIZE, width=self.epw - 2 * _LABEL_WIDTH)
+        self.set_y(max(bottom, self.y) + padding)
         self.draw_rule()
 
     def reserve_height(self, height: float) -> None:
@@ -125,9 +158,9 @@ class MinistryDocument(FPDF):
         image_uri = segno.make_qr(content, error="m").png_data_uri(scale=10, border=0)
         self.image(image_uri, left, top, side, side)
 
-    def _measure_value_height(self, value: str, width: float) -> float:
-        self.set_font(STRONG_FONT, size=9.5)
-        line_height = 9.5 * _LINE_HEIGHT_PER_POINT
+    def _measure_value_height(self, value: str) -> float:
+        self.set_font(STRONG_FONT, size=_VALUE_FONT_SIZE)
+        width, line_height = self.epw - 2 * _LABEL_WIDTH, _VALUE_FONT_SIZE * _LINE_HEIGHT_PER_POINT
         height = self.multi_cell(width, line_height, value, dry_run=True, output=MethodReturnValue.HEIGHT)
         return cast(float, height)
 

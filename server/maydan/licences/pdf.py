@@ -12,25 +12,23 @@ from maydan.core.text import Language
 from maydan.licences.models import Licence
 
 _QR_CODE_SIDE = 27
+_VALIDITY_HEIGHT = 27
 _VERIFICATION_HEIGHT = 38
 
 
 def render_licence_pdf(licence: Licence, verify_url: str) -> bytes:
     document = MinistryDocument(f"{licence.service_name_en} {licence.number}", licence.issued_at)
     _write_title(document, licence)
-    document.draw_rule()
-    for row in licence.particulars:
-        document.write_row(row)
+    document.write_table(licence.particulars, _VALIDITY_HEIGHT + _VERIFICATION_HEIGHT + 8)
     _write_validity(document, licence)
     _write_verification(document, licence, verify_url)
     return bytes(document.output())
 
 
 def _write_title(document: MinistryDocument, licence: Licence) -> None:
-    document.write_text(licence.service_name_ar, pdf.ARABIC_HEADING_FONT, 24, pdf.MAROON)
-    document.write_text(licence.service_name_en, pdf.ENGLISH_HEADING_FONT, 17, pdf.MAROON)
-    document.write_text(licence.number, pdf.STRONG_FONT, 12, pdf.SECONDARY_TEXT_COLOR)
-    document.ln(4)
+    document.write_title(licence.service_name_ar, licence.service_name_en, licence.number)
+    if licence.revoked_at is not None:
+        document.write_text("ملغى\nREVOKED", pdf.STRONG_FONT, 14, pdf.MAROON)
     document.write_text("صدر لصالح\nIssued to", pdf.BODY_FONT, 9, pdf.SECONDARY_TEXT_COLOR)
     document.write_text(licence.holder_name, pdf.ARABIC_HEADING_FONT, 22)
     document.ln(3)
@@ -44,7 +42,7 @@ def _write_validity(document: MinistryDocument, licence: Licence) -> None:
             _format_bilingual_date(licence.valid_to) if licence.valid_to else "غير محدد المدة\nNo expiry"
         ),
     }
-    document.reserve_height(27)
+    document.reserve_height(_VALIDITY_HEIGHT)
     column_width, top = document.epw / len(columns), document.y + 5
     for index, (label, value) in enumerate(columns.items()):
         document.set_xy(pdf.MARGIN + index * column_width, top)

@@ -6,16 +6,8 @@ from maydan.accounts.dependencies import CurrentUser
 from maydan.core.dependencies import AppResources, DatabaseSession
 from maydan.core.downloads import PdfResponse, get_download_headers
 from maydan.licences import service
-from maydan.licences.schemas import LicenceResponse
 
 router = APIRouter(tags=["licences"])
-
-
-@router.get("/licences/{licence_id}")
-async def get_licence(
-    session: DatabaseSession, resources: AppResources, user: CurrentUser, licence_id: UUID
-) -> LicenceResponse:
-    return await service.get_licence(session, resources.settings, user, licence_id)
 
 
 @router.get("/licences/{licence_id}/pdf", response_class=PdfResponse)

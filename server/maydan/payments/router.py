@@ -7,9 +7,10 @@ from fastapi.responses import HTMLResponse
 
 from maydan.accounts.dependencies import CurrentUser
 from maydan.core.dependencies import AppResources, DatabaseSession
+from maydan.core.downloads import PdfResponse, get_download_headers
 from maydan.core.signatures import SIGNATURE_HEADER
 from maydan.core.templates import render_template
-from maydan.payments import service, settlement
+from maydan.payments import receipt, service, settlement
 from maydan.payments.gateway import HttpPaymentGateway, PaymentGateway
 from maydan.payments.schemas import CheckoutResponse, PaymentResponse
 
@@ -46,6 +47,12 @@ async def refresh_payment(
     session: DatabaseSession, gateway: Gateway, user: CurrentUser, payment_id: UUID
 ) -> PaymentResponse:
     return await service.refresh_payment(session, gateway, user, payment_id)
+
+
+@router.get("/payments/{payment_id}/receipt", response_class=PdfResponse)
+async def get_receipt_pdf(session: DatabaseSession, user: CurrentUser, payment_id: UUID) -> PdfResponse:
+    file_name, content = await receipt.get_receipt_pdf(session, user, payment_id)
+    return PdfResponse(content, headers=get_download_headers(file_name))
 
 
 @router.post("/payments/callback", status_code=HTTPStatus.NO_CONTENT)

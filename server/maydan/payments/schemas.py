@@ -2,9 +2,10 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, computed_field
 
 from maydan.core.schemas import Schema
+from maydan.licences.service import get_receipt_url
 from maydan.payments.models import PaymentStatus
 
 
@@ -15,6 +16,10 @@ class PaymentResponse(Schema):
     status: PaymentStatus
     gateway_ref: str | None
     paid_at: datetime | None
+
+    @computed_field
+    def receipt_url(self) -> str | None:
+        return get_receipt_url(self.id) if self.status is PaymentStatus.PAID else None
 
 
 class CheckoutResponse(Schema):

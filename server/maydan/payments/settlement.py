@@ -13,6 +13,7 @@ from maydan.applications.transitions import Action, apply_transition
 from maydan.core.clock import get_now
 from maydan.core.errors import NotFoundError
 from maydan.core.task_queue import enqueue_after_commit
+from maydan.licences.service import record_payment
 from maydan.payments.gateway import CURRENCY, PaymentGateway, PaymentReport
 from maydan.payments.models import Payment, PaymentStatus, RefundReason
 
@@ -42,6 +43,7 @@ async def apply_report(session: AsyncSession, report: PaymentReport) -> None:
     payment.refund_reason = None
     if application.status is ApplicationStatus.AWAITING_PAYMENT:
         await apply_transition(session, application, Action.CONFIRM_PAYMENT, application.applicant_id)
+        await record_payment(session, application.id, payment.id, payment.amount_qar)
     else:
         _record_refund(payment, RefundReason.DUPLICATE)
 

@@ -7,7 +7,7 @@ import pytest
 from dev.fakes.mailbox import sent_messages
 from dev.samples import create_sample_file, create_sample_values
 from maydan.catalogue.files import BUNDLED_CATALOGUE_DIRECTORY, read_catalogue
-from tests.support import get_error, get_field_errors
+from tests.support import get_error, get_field_errors, submit_application
 
 SERVICE_CODES = [
     service.code
@@ -15,12 +15,6 @@ SERVICE_CODES = [
     for service in department.services
     if department.code != "CLB"
 ]
-
-
-async def submit_application(client, application):
-    return await client.post(
-        f"/applications/{application['id']}/submit", json={"version": application["version"]}
-    )
 
 
 @pytest.mark.parametrize("service_code", SERVICE_CODES)

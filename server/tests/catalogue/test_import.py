@@ -45,6 +45,11 @@ async def test_error_names_file_service_and_key(directory):
     assert "arts.yaml: services.ART-06.fields.play_title.type" in (await import_directory(directory)).output
 
 
+async def test_membership_service_needs_its_fields(directory):
+    replace_text(directory / "clubs.yaml", "key: birth_date", "key: birthday")
+    assert "needs a required field key=birth_date" in (await import_directory(directory)).output
+
+
 async def test_repeated_yaml_key_is_refused(directory):
     replace_text(directory / "arts.yaml", "order: 3", "order: 3\norder: 4")
     assert "duplicate key order" in (await import_directory(directory)).output

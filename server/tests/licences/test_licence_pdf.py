@@ -9,12 +9,6 @@ from maydan.core.formatting import format_date
 from maydan.core.text import Language
 
 
-@pytest.fixture
-async def licence(factory, applicant):
-    application = await factory.create_application(applicant, "issued")
-    return await applicant.get_json(f"/licences/{application['licence']['id']}")
-
-
 async def download_pdf(client, licence):
     return (await client.get(licence["pdfUrl"])).content
 

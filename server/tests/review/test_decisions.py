@@ -1,17 +1,7 @@
 import pytest
 
 from maydan.accounts.models import Role
-from tests.support import FREE_SERVICE_CODE, get_error, get_field_errors
-
-
-@pytest.fixture
-async def application(reviewer, factory, applicant):
-    return await factory.create_application(applicant, "underReview")
-
-
-async def decide_application(client, application, decision, **body):
-    path = f"/review/applications/{application['id']}/{decision}"
-    return await client.post(path, json={"version": application["version"], **body})
+from tests.support import FREE_SERVICE_CODE, decide_application, get_error, get_field_errors
 
 
 @pytest.mark.parametrize("decision", ["return", "reject"])

@@ -1,0 +1,87 @@
+"""Attaches earlier documents without an upload. A copy is a new row that shares the stored bytes."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from maydan.accounts.models import User
+from maydan.applications.documents import clear_slot, get_slot
+from maydan.applications.models import Application, Document
+from maydan.applications.queries import get_application, get_definition, is_owned_by, list_current_documents
+from maydan.applications.schemas import DocumentResponse
+from maydan.catalogue.definitions import DocDef
+from maydan.catalogue.models import Service
+from maydan.core.errors import FieldErrorCode, InvalidFieldsError, NotFoundError
+
+MAX_OFFERS_PER_SLOT = 5
+
+
+async def list_reusable_documents(
+    session: AsyncSession, user: User, service_id: UUID, application_id: UUID | None
+) -> list[DocumentResponse]:
+    service = await session.get(Service, service_id)
+    if service is None:
+        raise NotFoundError("service", service_id)
+    own_documents = select(Document).join(Application).where(is_owned_by(user))
+    attached_documents = await session.scalars(own_documents.where(Application.id == application_id))
+    listed_keys = {document.storage_key for document in attached_documents}
+    slots = {slot.key: slot for slot in service.required_docs}
+    candidates = await session.scalars(
+        own_documents.where(Document.is_current, Document.doc_key.in_(slots)).order_by(
+            Document.uploaded_at.desc()
+        )
+    )
+    offers: dict[str, list[DocumentResponse]] = {key: [] for key in slots}
+    for document in candidates:
+        if document.storage_key not in listed_keys and _fits_slot(document, slots[document.doc_key]):
+            listed_keys.add(document.storage_key)
+            offers[document.doc_key].append(DocumentResponse.model_validate(document))
+    return [offer for slot_offers in offers.values() for offer in slot_offers[:MAX_OFFERS_PER_SLOT]]
+
+
+async def attach_document(
+    session: AsyncSession, user: User, application_id: UUID, doc_key: str, source_document_id: UUID
+) -> DocumentResponse:
+    application = await get_application(session, application_id, is_owned_by(user))
+    slot = get_slot((await get_definition(session, application)).required_docs, doc_key)
+    source = await session.scalar(
+        select(Document).join(Application).where(Document.id == source_document_id, is_owned_by(user))
+    )
+    if source is None:
+        raise NotFoundError("document", source_document_id)
+    if not _fits_slot(source, slot):
+        raise InvalidFieldsError({"sourceDocumentId": FieldErrorCode.INVALID})
+    document = _copy_document(source, application_id)
+    await clear_slot(session, user, application_id, doc_key)
+    session.add(document)
+    await session.flush()
+    return DocumentResponse.model_validate(document)
+
+
+async def copy_documents(
+    session: AsyncSession, source: Application, draft_id: UUID, slots: list[DocDef]
+) -> None:
+    for document in await list_current_documents(session, source):
+        if any(_fits_slot(document, slot) for slot in slots):
+            session.add(_copy_document(document, draft_id))
+
+
+def _fits_slot(document: Document, slot: DocDef) -> bool:
+    return (
+        document.doc_key == slot.key
+        and document.mime in slot.mime_types
+        and document.size_bytes <= slot.max_bytes
+    )
+
+
+def _copy_document(source: Document, application_id: UUID) -> Document:
+    return Document(
+        application_id=application_id,
+        doc_key=source.doc_key,
+        storage_key=source.storage_key,
+        file_name=source.file_name,
+        mime=source.mime,
+        size_bytes=source.size_bytes,
+        uploaded_at=source.uploaded_at,
+    )

@@ -1,0 +1,83 @@
+"""Links an application to the licence that it renews, and checks that link at submission."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, bindparam, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
+
+from maydan.applications.models import Application, ApplicationStatus
+from maydan.catalogue.definitions import ServiceDefinition, ServiceKind
+from maydan.catalogue.values import FormValues
+from maydan.core.errors import ConflictError
+from maydan.licences.models import Licence
+from maydan.memberships import service as memberships
+from maydan.memberships.schemas import MembershipForm
+
+CLOSED_STATUSES = (ApplicationStatus.REJECTED, ApplicationStatus.WITHDRAWN)
+_PENDING_STATUSES = (
+    ApplicationStatus.SUBMITTED,
+    ApplicationStatus.UNDER_REVIEW,
+    ApplicationStatus.RETURNED,
+    ApplicationStatus.AWAITING_PAYMENT,
+)
+# The statuses are rendered as literals, so that a prepared statement can use the partial renewal index.
+_IS_NOT_CLOSED = Application.status.not_in(bindparam("closed", list(CLOSED_STATUSES), literal_execute=True))
+
+
+def is_renewal_of(application_id: UUID | InstrumentedAttribute[UUID]) -> ColumnElement[bool]:
+    """Select the open or issued renewal of the licence of `application_id`. There is at most one."""
+    return and_(Application.renewed_application_id == application_id, _IS_NOT_CLOSED)
+
+
+async def get_renewed_licence(session: AsyncSession, application: Application) -> Licence | None:
+    if application.renewed_application_id is None:
+        return None
+    return await session.scalar(
+        select(Licence).where(Licence.application_id == application.renewed_application_id)
+    )
+
+
+def require_renewable(licence: Licence) -> None:
+    if not licence.renewable or licence.revoked_at is not None:
+        raise ConflictError(
+            "licence_not_renewable", f"licence_id={licence.id} is revoked or has no renewable term"
+        )
+
+
+async def check_renewal_rules(
+    session: AsyncSession, application: Application, definition: ServiceDefinition, values: FormValues
+) -> None:
+    if definition.kind is ServiceKind.MEMBERSHIP:
+        await _link_membership(session, application, MembershipForm.model_validate(values))
+    elif licence := await get_renewed_licence(session, application):
+        require_renewable(licence)
+
+
+async def _link_membership(session: AsyncSession, application: Application, form: MembershipForm) -> None:
+    """The form's club and member decide which membership is renewed, however the draft was started."""
+    latest = await memberships.lock_latest_membership(session, application.applicant_id, form)
+    memberships.require_eligibility(form, latest)
+    pending_id = await session.scalar(
+        select(Application.id).where(
+            Application.applicant_id == application.applicant_id,
+            Application.id != application.id,
+            Application.status.in_(_PENDING_STATUSES),
+            Application.values["club"].as_string() == form.club,
+            Application.values["member_id_number"].as_string() == form.member_id_number,
+        )
+    )
+    if pending_id is not None:
+        raise ConflictError(
+            "membership_request_pending",
+            f"application_id={pending_id} is pending for the same club and member",
+            details={"applicationId": str(pending_id)},
+        )
+    if latest is not None:
+        # Any other application with this link is a draft, is revoked, or names another club or member now.
+        await session.execute(
+            update(Application)
+            .where(is_renewal_of(latest.application_id), Application.id != application.id)
+            .values(renewed_application_id=None)
+        )
+    application.renewed_application_id = latest.application_id if latest else None

@@ -1,0 +1,6 @@
+import pytest
+
+
+@pytest.fixture
+async def licence(factory, applicant):
+    return await factory.create_licence(applicant)
