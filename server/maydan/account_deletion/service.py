@@ -26,7 +26,7 @@ async def delete_account(session: AsyncSession, resources: Resources, user: User
         await session.execute(delete(model).where(model.user_id == user.id))
     await session.refresh(user, with_for_update={"key_share": True})
     user.full_name = user.id_number = user.mobile = user.email = ""
-    user.mobile_verified = False
+    user.mobile_verified = user.expiry_reminders_enabled = False
     user.role = Role.APPLICANT
     user.department_id = None
     await publish_change(session, ChangeKind.ACCESS, user.id, user.id)
@@ -39,8 +39,8 @@ async def delete_account(session: AsyncSession, resources: Resources, user: User
             logger.exception("deleting storage_key=%s of a deleted account failed", storage_key)
 
 
-async def _close_applications(session: AsyncSession, user: User) -> list[str]:
-    """Erase what was never submitted and withdraw what can be. Return the erased documents' storage keys."""
+async def _close_applications(session: AsyncSession, user: User) -> set[str]:
+    """Erase what was never submitted and withdraw what can be. Return the storage keys now unused."""
     statement = select(Application).where(is_owned_by(user)).order_by(Application.id).with_for_update()
     applications = (await session.scalars(statement)).all()
     is_submitted = exists().where(
@@ -59,4 +59,8 @@ async def _close_applications(session: AsyncSession, user: User) -> list[str]:
         application.values = (await get_latest_submission(session, application)).values
         if (application.status, Action.WITHDRAW) in TRANSITIONS:
             await apply_transition(session, application, Action.WITHDRAW, user.id)
-    return list(storage_keys)
+    # A submitted document may share its file with an erased one.
+    retained_keys = await session.scalars(
+        select(Document.storage_key).join(Application).where(is_owned_by(user))
+    )
+    return set(storage_keys) - set(retained_keys)

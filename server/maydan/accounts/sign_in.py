@@ -14,7 +14,7 @@ from maydan.accounts.sessions import create_auth_session
 from maydan.accounts.staff import bind_invitation
 from maydan.core.clock import get_now
 from maydan.core.errors import UnauthorizedError
-from maydan.core.rate_limit import RateLimit, enforce_rate_limit
+from maydan.core.rate_limit import RateLimit, delete_expired_counters, enforce_rate_limit
 from maydan.core.resources import Resources
 from maydan.core.text import Language
 
@@ -26,6 +26,7 @@ SIGN_IN_LIMIT = RateLimit("sign_in_per_address", 1000, timedelta(minutes=10))
 async def create_nonce(session: AsyncSession, client_address: str) -> str:
     await enforce_rate_limit(session, SIGN_IN_LIMIT, client_address)
     await session.execute(delete(SignInNonce).where(SignInNonce.expires_at <= get_now()))
+    await delete_expired_counters(session)
     nonce = SignInNonce(value=secrets.token_urlsafe(32), expires_at=get_now() + NONCE_LIFETIME)
     session.add(nonce)
     return nonce.value

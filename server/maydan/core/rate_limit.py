@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from math import ceil
 
-from sqlalchemy import case
+from sqlalchemy import case, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
@@ -53,3 +53,13 @@ async def enforce_rate_limit(session: AsyncSession, rate_limit: RateLimit, subje
             f"{rate_limit.name} allows {rate_limit.max_hit_count} requests per {rate_limit.window}",
             ceil((expires_at - now).total_seconds()),
         )
+
+
+async def delete_expired_counters(session: AsyncSession) -> None:
+    """Keys hold phone numbers and client addresses, which are not needed after their window."""
+    expired_keys = (
+        select(RateLimitCounter.key)
+        .where(RateLimitCounter.expires_at <= get_now())
+        .with_for_update(skip_locked=True)
+    )
+    await session.execute(delete(RateLimitCounter).where(RateLimitCounter.key.in_(expired_keys)))

@@ -20,7 +20,10 @@
       <tr>
         <td style="padding: 28px 24px; border: 1px solid #e6dfdb; border-top: 0; border-radius: 0 0 8px 8px; background: #ffffff">
           <h1 style="margin: 0 0 12px; font: bold 24px/1.4 {{ serif }}">{{ title }}</h1>
-          <p style="margin: 0 0 24px">{{ body }}</p>
+          <p style="margin: 0 0 24px">
+            {#- A line must not break at the hyphen of a reference. -#}
+            {% for word in body.split() %}{% if "-" in word %}<span style="white-space: nowrap">{{ word }}</span>{% else %}{{ word }}{% endif %} {% endfor -%}
+          </p>
           <div style="padding: 16px; border-radius: 8px; background: #f7e6ea">
             <div style="color: #8a1538; font-size: 14px; font-weight: bold">{{ labels.next_step }}</div>
             <div>{{ next_step }}</div>

@@ -1,7 +1,7 @@
 from pathlib import Path
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from dev.fakes import apple
 from dev.fakes.mailbox import sent_messages
@@ -55,6 +55,16 @@ async def test_submitted_application_is_kept(factory, applicant, session, status
     await factory.create_application(applicant, status)
     await delete_account(applicant)
     assert await session.scalar(select(Application.status).join(Document)) == expected_status
+
+
+async def test_file_that_a_submission_shares_with_a_draft_is_kept(factory, applicant, resources, session):
+    await factory.create_application(applicant, "submitted")
+    storage_key = await session.scalar(select(Document.storage_key))
+    await factory.create_application(applicant)
+    await session.execute(update(Document).values(storage_key=storage_key))
+    await session.commit()
+    await delete_account(applicant)
+    assert b"".join(resources.storage.read_chunks(storage_key)) != b""
 
 
 async def test_licence_and_payment_are_kept(factory, applicant, session):
