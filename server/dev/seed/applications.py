@@ -1,7 +1,8 @@
 from datetime import timedelta
+from uuid import UUID
 
 import time_machine
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.logins import REVIEWERS, Login
@@ -15,7 +16,9 @@ from maydan.applications.queries import get_definition
 from maydan.applications.revocation import revoke_licence
 from maydan.core.clock import get_now
 from maydan.core.storage import FileStorage
+from maydan.core.task_queue import TASK_QUEUE_KEY
 from maydan.licences.models import Licence
+from maydan.notifications.models import OutboxMessage
 from maydan.review.decisions import return_application
 from maydan.review.reply_templates import create_template
 from maydan.review.schemas import ReplyTemplateRequest, ReturnRequest
@@ -37,7 +40,14 @@ REPLY_TEMPLATES = (
 )
 
 
+class _DiscardingTaskQueue:
+    def enqueue_task(self, task_name: str, row_id: UUID) -> None:
+        pass
+
+
 async def seed_applications(session: AsyncSession, storage: FileStorage, users: dict[Login, User]) -> None:
+    """The messages of past transitions stay in the inboxes and are not sent: they would delay new ones."""
+    session.info[TASK_QUEUE_KEY] = _DiscardingTaskQueue()
     for login in REVIEWERS.values():
         for text_en, text_ar in REPLY_TEMPLATES:
             await create_template(
@@ -60,6 +70,7 @@ async def seed_applications(session: AsyncSession, storage: FileStorage, users: 
             clock.shift(timedelta(days=demo.age_days // 2))
             await _complete_demo(session, storage, applicant, application, demo)
             await session.flush()
+    await session.execute(delete(OutboxMessage))
 
 
 async def _advance_demo(

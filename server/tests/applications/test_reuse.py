@@ -82,6 +82,12 @@ async def test_submitted_application_accepts_no_attachment(applicant, submitted)
     )
 
 
+async def test_account_deletion_keeps_bytes_that_a_submission_shares(applicant, reviewer, submitted, draft):
+    await attach_lease(applicant, draft, submitted["documents"][0])
+    (await applicant.delete("/me")).raise_for_status()
+    assert (await reviewer.get(submitted["documents"][0]["fileUrl"])).content.startswith(b"%PDF")
+
+
 @pytest.mark.parametrize("status", ["rejected", "withdrawn"])
 async def test_copy_starts_from_the_answers_and_documents(factory, applicant, status):
     source = await factory.create_application(applicant, status)
