@@ -6,6 +6,8 @@ const excludedDirectories = ['server', 'build'];
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
   resolver: {
-    blockList: excludedDirectories.map(name => new RegExp(`^${escapeRegExp(path.join(__dirname, name, '/'))}`)),
+    blockList: excludedDirectories.map(
+      name => new RegExp(`^${escapeRegExp(path.join(__dirname, name, '/'))}`),
+    ),
   },
 });

@@ -1,0 +1,74 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useApiClient } from './ApiClient';
+import { type Mutation, useUserQuery } from './queries';
+import type { ProviderName, Schemas, User } from './types';
+import { useAdapters } from '../platform/AdaptersContext';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { setUser, updateUser } from '../store/session';
+
+/** Resolves to null if the user cancels at the provider. */
+export function useSignInMutation(): Mutation<User | null, ProviderName> {
+  const api = useApiClient();
+  const { signIn } = useAdapters();
+  const dispatch = useAppDispatch();
+  const language = useAppSelector(state => state.settings.language);
+  return useMutation({
+    mutationFn: async provider => {
+      const { nonce } = await api.request('post', '/auth/nonce');
+      const idToken = await signIn.authorize(provider, nonce);
+      if (idToken === null) {
+        return null;
+      }
+      const session = await api.request('post', '/auth/session', {
+        body: { provider, idToken, nonce, language },
+      });
+      await api.tokenManager.setTokens(session);
+      dispatch(setUser(session.user));
+      return session.user;
+    },
+  });
+}
+
+/** Keeps the stored user current, and tells the server which language to write its messages in. */
+export function useAccountSynchronization(): void {
+  const api = useApiClient();
+  const dispatch = useAppDispatch();
+  const language = useAppSelector(state => state.settings.language);
+  const { data: fetchedUser } = useUserQuery(
+    ['account', language],
+    async () => {
+      const user = await api.request('get', '/me');
+      return user.language === language ? user : api.request('put', '/me/language', { body: { language } });
+    },
+    { meta: { isPersisted: false }, gcTime: 0 },
+  );
+  useEffect(() => {
+    if (fetchedUser) {
+      dispatch(updateUser(fetchedUser));
+    }
+  }, [dispatch, fetchedUser]);
+}
+
+export function useUpdateProfileMutation(): Mutation<User, Schemas['ProfileRequest']> {
+  const api = useApiClient();
+  return useAccountMutation(body => api.request('put', '/me/profile', { body }));
+}
+
+export function useSendMobileCodeMutation(): Mutation<void> {
+  const api = useApiClient();
+  return useMutation({ mutationFn: () => api.request('post', '/me/mobile/code') });
+}
+
+export function useVerifyMobileCodeMutation(): Mutation<User, string> {
+  const api = useApiClient();
+  return useAccountMutation(code => api.request('post', '/me/mobile/verify', { body: { code } }));
+}
+
+function useAccountMutation<Variables>(
+  mutate: (variables: Variables) => Promise<User>,
+): Mutation<User, Variables> {
+  const dispatch = useAppDispatch();
+  return useMutation({ mutationFn: mutate, onSuccess: user => dispatch(updateUser(user)) });
+}

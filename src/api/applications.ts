@@ -1,0 +1,35 @@
+import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
+
+import { useApiClient } from './ApiClient';
+import { type PagedQuery, type QueryOptions, useUserPagedQuery, useUserQuery } from './queries';
+import type { Application, ApplicationFilter, ApplicationSummary, Schemas } from './types';
+
+export const APPLICATION_LISTS_KEY = 'applications';
+
+export function getApplicationKey({ id }: { id: string }): QueryKey {
+  return ['application', id];
+}
+
+export function useApplicationsQuery(filter: ApplicationFilter): PagedQuery<ApplicationSummary> {
+  const api = useApiClient();
+  return useUserPagedQuery([APPLICATION_LISTS_KEY, filter], cursor =>
+    api.request('get', '/applications', { query: { filter, cursor } }),
+  );
+}
+
+export function useApplicationQuery(
+  id: string,
+  options?: QueryOptions<Application>,
+): UseQueryResult<Application> {
+  const api = useApiClient();
+  return useUserQuery(
+    getApplicationKey({ id }),
+    () => api.request('get', '/applications/{application_id}', { path: { application_id: id } }),
+    { staleTime: 0, ...options },
+  );
+}
+
+export function useActionCountsQuery(): UseQueryResult<Schemas['ActionCounts']> {
+  const api = useApiClient();
+  return useUserQuery(['actionCounts'], () => api.request('get', '/me/action-counts'));
+}

@@ -1,0 +1,43 @@
+import { type ReactElement, useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { type RemoteFile, useLocalFileQuery } from '../api/files';
+import { useAdapters } from '../platform/AdaptersContext';
+import { SPACING } from '../theme';
+import { ErrorView, QueryPlaceholder } from './QueryView';
+
+/** Downloads and draws a PDF or an image. It fills its parent. */
+export function FileView({ file, label }: { file: RemoteFile; label: string }): ReactElement {
+  const { PdfView } = useAdapters();
+  const query = useLocalFileQuery(file);
+  const [renderError, setRenderError] = useState<Error | null>(null);
+  const reportFailure = (): void => setRenderError(new Error(`rendering url=${file.url} failed`));
+
+  if (query.data === undefined || renderError) {
+    return (
+      <View style={styles.placeholder}>
+        {renderError ? (
+          <ErrorView error={renderError} onRetry={() => setRenderError(null)} />
+        ) : (
+          <QueryPlaceholder query={query} skeleton="page" />
+        )}
+      </View>
+    );
+  }
+  return file.mime === 'application/pdf' ? (
+    <PdfView uri={query.data} label={label} onError={reportFailure} />
+  ) : (
+    <Image
+      source={{ uri: query.data }}
+      alt={label}
+      resizeMode="contain"
+      onError={reportFailure}
+      style={styles.image}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: { flex: 1, padding: SPACING.screen, overflow: 'hidden' },
+  image: { flex: 1 },
+});

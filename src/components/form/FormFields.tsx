@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DateField } from './DateField';
+import { FieldLabel, type FieldProps } from './FieldFrame';
+import type { FormField } from './formField';
+import { SelectField } from './SelectField';
+import { TextField } from './TextField';
+import { SPACING } from '../../theme';
+
+/** The one form: an input for each configured field. It needs a `FormProvider` above it. */
+export function FormFields({ fields }: { fields: FormField[] }): ReactElement {
+  return (
+    <View style={styles.fields}>
+      {fields.map(field => (
+        <Field key={field.key} field={field} path={`values.${field.key}`} />
+      ))}
+    </View>
+  );
+}
+
+function Field(props: FieldProps): ReactElement {
+  switch (props.field.type) {
+    case 'text':
+    case 'number':
+      return <TextField {...props} />;
+    case 'date':
+      return <DateField {...props} />;
+    case 'select':
+      return <SelectField {...props} />;
+    case 'address':
+      return <AddressField {...props} />;
+  }
+}
+
+function AddressField({ field, path }: FieldProps): ReactElement {
+  return (
+    <View role="group" aria-label={field.label} style={styles.address}>
+      <FieldLabel field={field} />
+      <View style={styles.parts}>
+        {field.parts?.map(part => (
+          <View key={part.key} style={styles.part}>
+            <TextField field={part} path={`${path}.${part.key}`} isPart />
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: SPACING.lg },
+  address: { gap: SPACING.xs },
+  parts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  part: { flexGrow: 1, flexBasis: '40%' },
+});

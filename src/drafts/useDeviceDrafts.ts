@@ -1,0 +1,45 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
+
+import { hasUnsentChanges } from './draft';
+import { useOptionalDraftServices } from './DraftsProvider';
+import { useCatalogueQuery } from '../api/catalogue';
+
+export interface DraftSummary {
+  id: string;
+  serviceId: string;
+  serviceNameAr: string;
+  serviceNameEn: string;
+  updatedAt: string;
+}
+
+/** The drafts that exist only on this device, which the server's lists cannot include. */
+export function useDeviceDrafts(): DraftSummary[] {
+  const drafts = useOptionalDraftServices()?.store.drafts;
+  const services = useCatalogueQuery().data?.services;
+  // A list that is covered by the form must not render on each keystroke.
+  const isFocused = useIsFocused();
+  const subscribe = useCallback(
+    (listener: () => void) => (drafts && isFocused ? drafts.subscribe(listener) : () => undefined),
+    [drafts, isFocused],
+  );
+  const entries = useSyncExternalStore(subscribe, () => drafts?.getEntries());
+
+  return useMemo(
+    () =>
+      Object.values(entries ?? {}).flatMap(draft => {
+        const service = services?.find(({ id }) => id === draft.serviceId);
+        if (!service || draft.baseVersion !== null || !hasUnsentChanges(draft)) {
+          return [];
+        }
+        return {
+          id: draft.id,
+          serviceId: service.id,
+          serviceNameAr: service.nameAr,
+          serviceNameEn: service.nameEn,
+          updatedAt: draft.savedAt,
+        };
+      }),
+    [entries, services],
+  );
+}

@@ -1,0 +1,137 @@
+import type { ComponentType } from 'react';
+import type { View } from 'react-native';
+
+import type { Language, ProviderName, TokenPair } from '../api/types';
+import type { ColorScheme } from '../theme';
+
+export interface SignInAdapter {
+  /** Resolves to the provider's ID token, or to null if the user cancels. */
+  authorize(provider: ProviderName, nonce: string): Promise<string | null>;
+}
+
+export interface TokenStorage {
+  readTokens(): Promise<TokenPair | null>;
+  writeTokens(tokens: TokenPair): Promise<void>;
+  clearTokens(): Promise<void>;
+}
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** Private files. Paths are relative, because iOS moves the app's container on an update. */
+export interface FileStorage {
+  /** Resolves to the names of the entries, or to none if the directory is missing. */
+  listDirectory(path: string): Promise<string[]>;
+  readText(path: string): Promise<string | null>;
+  /** Atomic: after a crash, `readText` returns the whole old text or the whole new text. */
+  writeText(path: string, text: string): Promise<void>;
+  importFile(sourceUri: string, path: string): Promise<void>;
+  /** Resolves to a URI that views can load, or to null if the file is missing. */
+  getUri(path: string): Promise<string | null>;
+  /** Removes a file or a directory tree, if it exists. */
+  remove(path: string): Promise<void>;
+}
+
+export interface LocalFile {
+  uri: string;
+  name: string;
+  mime: string;
+}
+
+export interface FileTransfer {
+  appendFile(form: FormData, fieldName: string, file: LocalFile): Promise<void>;
+  /** Resolves to the HTTP status. Only a complete response with status 200 is stored at `path`. */
+  downloadFile(url: string, headers: Record<string, string>, path: string): Promise<number>;
+}
+
+export interface Connectivity {
+  /** Calls `listener` with the current state and with each change. Returns the unsubscribe function. */
+  subscribe(listener: (isConnected: boolean) => void): () => void;
+}
+
+export type FileSource = 'camera' | 'photos' | 'files';
+
+export interface PickedFile extends LocalFile {
+  sizeBytes: number;
+}
+
+export type PickResult = { outcome: 'picked'; file: PickedFile } | { outcome: 'cancelled' | 'denied' };
+
+export interface FilePicker {
+  pickFile(source: FileSource, mimeTypes: string[]): Promise<PickResult>;
+}
+
+export interface Permissions {
+  openSettings(): Promise<void>;
+}
+
+/** Resolves when the system dialog closes, whether or not the user printed. */
+export interface Printing {
+  printPdf(uri: string, fileName: string): Promise<void>;
+}
+
+/** Resolves when the system sheet closes, whether or not the user shared. */
+export interface Sharing {
+  sharePdf(uri: string, fileName: string): Promise<void>;
+}
+
+export interface LayoutDirection {
+  /** Restarts the app if the running layout has the other direction. */
+  applyDirection(isRightToLeft: boolean): void;
+}
+
+export interface ScreenReader {
+  focusView(view: View): void;
+}
+
+export interface DatePickerProps {
+  /** A calendar date as `YYYY-MM-DD`. */
+  value: string;
+  label: string;
+  language: Language;
+  colorScheme: ColorScheme;
+  onChange(value: string): void;
+  onDismiss(): void;
+}
+
+export interface DatePickerAdapter {
+  /** A `dialog` presents and confirms itself; an `inline` calendar needs a sheet around it. */
+  presentation: 'dialog' | 'inline';
+  Component: ComponentType<DatePickerProps>;
+}
+
+export interface WebViewProps {
+  url: string;
+  title: string;
+  onNavigate(url: string): void;
+  onError(): void;
+}
+
+export interface PdfViewProps {
+  uri: string;
+  label: string;
+  onError(): void;
+}
+
+/** Everything that differs between a phone, the browser preview and a test. An entry point supplies it. */
+export interface Adapters {
+  apiUrl: string;
+  signIn: SignInAdapter;
+  tokenStorage: TokenStorage;
+  keyValueStorage: KeyValueStorage;
+  fileStorage: FileStorage;
+  fileTransfer: FileTransfer;
+  connectivity: Connectivity;
+  filePicker: FilePicker;
+  permissions: Permissions;
+  printing: Printing;
+  sharing: Sharing;
+  layoutDirection: LayoutDirection;
+  screenReader: ScreenReader;
+  datePicker: DatePickerAdapter;
+  WebView: ComponentType<WebViewProps>;
+  PdfView: ComponentType<PdfViewProps>;
+}

@@ -1,0 +1,4 @@
+/** Every file of a user is below this `FileStorage` path, so that sign-out can delete them all. */
+export function getUserDirectory(userId: string): string {
+  return `users/${userId}`;
+}

@@ -1,0 +1,25 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { Language } from '../api/types';
+import { getDeviceLanguage } from '../i18n/languages';
+import type { ColorScheme } from '../theme';
+
+export type ThemePreference = ColorScheme | 'system';
+
+export interface SettingsState {
+  language: Language;
+  theme: ThemePreference;
+}
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: (): SettingsState => ({ language: getDeviceLanguage(), theme: 'dark' }),
+  reducers: {
+    updateSettings: (state, action: PayloadAction<Partial<SettingsState>>) => ({
+      ...state,
+      ...action.payload,
+    }),
+  },
+});
+
+export const { updateSettings } = settingsSlice.actions;

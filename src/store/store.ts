@@ -1,0 +1,38 @@
+import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
+
+import { sessionSlice, setUser } from './session';
+import { settingsSlice, type SettingsState, updateSettings } from './settings';
+import type { User } from '../api/types';
+import type { KeyValueStorage } from '../platform/adapters';
+
+const STORAGE_KEY = 'state';
+const STATE_FORMAT_VERSION = 1;
+
+const rootReducer = combineSlices(sessionSlice, settingsSlice);
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppStore = Store<RootState>;
+
+interface StoredState {
+  formatVersion: typeof STATE_FORMAT_VERSION;
+  settings: SettingsState;
+  user: User | null;
+}
+
+/** Restores the settings and the user, and stores them again after each change. */
+export async function createStore(storage: KeyValueStorage): Promise<AppStore> {
+  const store = configureStore({ reducer: rootReducer });
+  const storedText = await storage.getItem(STORAGE_KEY);
+  if (storedText !== null) {
+    const storedState: StoredState = JSON.parse(storedText);
+    store.dispatch(updateSettings(storedState.settings));
+    store.dispatch(setUser(storedState.user));
+  }
+  store.subscribe(() => saveState(storage, store.getState()));
+  return store;
+}
+
+export function saveState(storage: KeyValueStorage, { settings, session }: RootState): Promise<void> {
+  const storedState: StoredState = { formatVersion: STATE_FORMAT_VERSION, settings, user: session.user };
+  return storage.setItem(STORAGE_KEY, JSON.stringify(storedState));
+}
