@@ -1,0 +1,3 @@
+declare module '@env' {
+  export const DEV_HOST: string | undefined;
+}

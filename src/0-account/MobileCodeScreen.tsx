@@ -1,0 +1,101 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useSendMobileCodeMutation, useVerifyMobileCodeMutation } from '../api/account';
+import { LinkButton } from '../components/Button';
+import { RequestError } from '../components/Notice';
+import { Screen } from '../components/Screen';
+import { Text } from '../components/Text';
+import { TextInput } from '../components/TextInput';
+import { showToast } from '../components/toast';
+import { formatMobile } from '../i18n/numbers';
+import { normalizeDigits } from '../i18n/text';
+import type { ScreenProps } from '../navigation/routes';
+import { useSignedInUser } from '../store/hooks';
+import { RADIUS, SPACING, TYPOGRAPHY, useColors } from '../theme';
+import { useCompleteAccountStep } from './useAccountSteps';
+
+const CODE_LENGTH = 6;
+
+export function MobileCodeScreen({ navigation, route }: ScreenProps<'MobileCode'>): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { mobile } = useSignedInUser();
+  const [code, setCode] = useState('');
+  const completeStep = useCompleteAccountStep(route.params);
+  const { mutate: sendCode, ...sending } = useSendMobileCodeMutation();
+  const verification = useVerifyMobileCodeMutation();
+
+  useEffect(() => sendCode(), [sendCode]);
+
+  function verifyCode(typedCode: string): void {
+    verification.mutate(typedCode, { onSuccess: completeStep });
+  }
+
+  function changeCode(text: string): void {
+    const digits = normalizeDigits(text)
+      .replace(/[^0-9]/g, '')
+      .slice(0, CODE_LENGTH);
+    setCode(digits);
+    if (digits.length === CODE_LENGTH && digits !== code && !verification.isPending) {
+      verifyCode(digits);
+    }
+  }
+
+  function resendCode(): void {
+    setCode('');
+    verification.reset();
+    sendCode(undefined, { onSuccess: () => showToast(t('account.codeResent')) });
+  }
+
+  return (
+    <Screen
+      actions={[
+        {
+          label: t('account.confirmCode'),
+          onPress: () => verifyCode(code),
+          isBusy: verification.isPending,
+          isDisabled: code.length < CODE_LENGTH,
+          requiresConnection: true,
+        },
+      ]}
+    >
+      <Text variant="title">{t('account.codeTitle')}</Text>
+      <Text color="textSecondary">{t('account.codeMessage', { mobile: formatMobile(mobile) })}</Text>
+      <Text variant="label">{t('account.code')}</Text>
+      <TextInput
+        aria-label={t('account.code')}
+        value={code}
+        onChangeText={changeCode}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        style={[
+          styles.input,
+          {
+            backgroundColor: colors.surface,
+            borderColor: verification.error ? colors.error : colors.inputBorder,
+          },
+        ]}
+      />
+      <RequestError error={sending.error ?? verification.error} />
+      <LinkButton label={t('account.resendCode')} onPress={resendCode} isDisabled={sending.isPending} />
+      <LinkButton
+        label={t('account.changeMobile')}
+        onPress={() => navigation.replace('Profile', route.params)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    ...TYPOGRAPHY.en.code,
+    letterSpacing: 10,
+    textAlign: 'center',
+    padding: SPACING.md,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+  },
+});

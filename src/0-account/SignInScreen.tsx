@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useSignInMutation } from '../api/account';
+import type { ProviderName } from '../api/types';
+import { BrandCard } from '../components/BrandCard';
+import { Button, LinkButton } from '../components/Button';
+import { Logo } from '../components/Logo';
+import { Notice, RequestError } from '../components/Notice';
+import { Screen } from '../components/Screen';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { getLanguage } from '../i18n';
+import { LANGUAGE_NAMES } from '../i18n/languages';
+import type { ScreenProps } from '../navigation/routes';
+import { useAppSelector } from '../store/hooks';
+import { SPACING } from '../theme';
+import { useCompleteAccountStep } from './useAccountSteps';
+import { useChangeLanguage } from './useChangeLanguage';
+
+const PROVIDERS = [
+  { name: 'apple', icon: 'logo-apple', variant: 'inverse' },
+  { name: 'google', icon: 'logo-google', variant: 'neutral' },
+] as const;
+
+export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactElement {
+  const { t } = useTranslation();
+  const isSessionExpired = useAppSelector(state => state.session.isExpired);
+  const completeStep = useCompleteAccountStep(route.params);
+  const signIn = useSignInMutation();
+
+  function signInWithProvider(provider: ProviderName): void {
+    if (!signIn.isPending) {
+      signIn.mutate(provider, { onSuccess: user => user && completeStep(user) });
+    }
+  }
+
+  return (
+    <Screen trailing={<LanguageSwitch />}>
+      <BrandCard style={styles.hero}>
+        <Logo size={96} color="onBrand" />
+        <Text variant="display" color="onBrand" isCentered>
+          {t('common.appName')}
+        </Text>
+        <Text variant="caption" color="onBrandSecondary" isCentered>
+          {t('common.tagline')}
+        </Text>
+      </BrandCard>
+      {isSessionExpired ? (
+        <Notice
+          tone="info"
+          title={t('account.sessionExpiredTitle')}
+          message={t('account.sessionExpiredMessage')}
+        />
+      ) : (
+        <>
+          <Text variant="heading">{t('account.signInTitle')}</Text>
+          <Text color="textSecondary">{t('account.signInMessage')}</Text>
+        </>
+      )}
+      <RequestError error={signIn.error} />
+      {PROVIDERS.map(({ name, icon, variant }) => (
+        <Button
+          key={name}
+          label={t(`account.continueWith.${name}`)}
+          icon={icon}
+          variant={variant}
+          isBusy={signIn.isPending && signIn.variables === name}
+          onPress={() => signInWithProvider(name)}
+        />
+      ))}
+      <LinkButton label={t('account.browseAsVisitor')} onPress={navigation.popToTop} />
+    </Screen>
+  );
+}
+
+function LanguageSwitch(): ReactElement {
+  const changeLanguage = useChangeLanguage();
+  const otherLanguage = getLanguage() === 'ar' ? 'en' : 'ar';
+  return (
+    <Touchable onPress={() => changeLanguage(otherLanguage)} style={styles.languageSwitch}>
+      <Text variant="captionStrong" color="accent" language={otherLanguage}>
+        {LANGUAGE_NAMES[otherLanguage]}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { minHeight: 280, alignItems: 'center', justifyContent: 'center', marginBottom: SPACING.sm },
+  languageSwitch: { justifyContent: 'center', paddingHorizontal: SPACING.md },
+});

@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../components/Card';
+import { ChipRow } from '../components/Chip';
+import { Text } from '../components/Text';
+import { SPACING } from '../theme';
+
+interface RequestCardProps {
+  overline: string;
+  chips: ReactNode;
+  title: string;
+  detail: string;
+  onPress(): void;
+}
+
+/** A row of My requests or of the queue. */
+export function RequestCard({ overline, chips, title, detail, onPress }: RequestCardProps): ReactElement {
+  return (
+    <Card onPress={onPress}>
+      <View style={styles.header}>
+        <Text variant="caption" color="textSecondary">
+          {overline}
+        </Text>
+        <ChipRow>{chips}</ChipRow>
+      </View>
+      <Text variant="label">{title}</Text>
+      <Text variant="caption" color="textSecondary">
+        {detail}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+});

@@ -1,0 +1,109 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AnswerList } from './AnswerList';
+import { DocumentList } from './DocumentList';
+import { StatusNotice } from './StatusNotice';
+import { Timeline } from './Timeline';
+import { WithdrawSheet } from './WithdrawSheet';
+import { useApplicationQuery } from '../api/applications';
+import type { Application } from '../api/types';
+import type { Action } from '../components/ActionBar';
+import { LinkButton } from '../components/Button';
+import { ChipRow, StatusChip } from '../components/Chip';
+import { QueryView } from '../components/QueryView';
+import { Screen } from '../components/Screen';
+import { Section } from '../components/Section';
+import { Text } from '../components/Text';
+import { isEditable } from '../drafts/draft';
+import { localize } from '../i18n';
+import { formatAmount } from '../i18n/numbers';
+import type { ScreenProps } from '../navigation/routes';
+
+export function RequestDetailScreen({ navigation, route }: ScreenProps<'RequestDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const { applicationId } = route.params;
+  const query = useApplicationQuery(applicationId);
+  const [isWithdrawing, setIsWithdrawing] = useState(false);
+  const application = query.data;
+  const canWithdraw = application && (isEditable(application) || application.status === 'submitted');
+  const closeSheet = (): void => setIsWithdrawing(false);
+
+  function getActions({ status, feeQar, licence }: Application): Action[] {
+    if (isEditable({ status })) {
+      return [
+        {
+          label: t('applications.editAndResubmit'),
+          onPress: () => navigation.navigate('ApplicationForm', { applicationId }),
+        },
+      ];
+    }
+    if (status === 'awaitingPayment' && feeQar !== null) {
+      const label = t('payments.payAmount', { amount: formatAmount(feeQar) });
+      return [
+        { label, requiresConnection: true, onPress: () => navigation.navigate('Payment', { applicationId }) },
+      ];
+    }
+    return licence
+      ? [
+          {
+            label: t('applications.printLicence'),
+            icon: 'print-outline',
+            onPress: () => navigation.navigate('Licence', { licenceId: licence.id }),
+          },
+        ]
+      : [];
+  }
+
+  return (
+    <Screen
+      title={application?.reference ?? undefined}
+      query={query}
+      actions={application && getActions(application)}
+    >
+      <QueryView query={query}>{data => <RequestContent application={data} />}</QueryView>
+      {canWithdraw && (
+        <LinkButton
+          label={t('applications.withdrawRequest')}
+          color="error"
+          onPress={() => setIsWithdrawing(true)}
+        />
+      )}
+      {isWithdrawing && (
+        <WithdrawSheet
+          applicationId={applicationId}
+          version={application?.version}
+          onWithdrawn={closeSheet}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function RequestContent({ application }: { application: Application }): ReactElement {
+  const { t } = useTranslation();
+  const { definition, documents, events, values } = application;
+  return (
+    <>
+      <ChipRow>
+        <StatusChip status={application.status} />
+      </ChipRow>
+      <Text variant="title">{localize(definition, 'name')}</Text>
+      <StatusNotice application={application} />
+      {events.length > 0 && (
+        <Section title={t('applications.progress')}>
+          <Timeline events={events} />
+        </Section>
+      )}
+      <Section title={t('applications.yourAnswers')}>
+        <AnswerList fields={definition.fields} values={values} />
+      </Section>
+      {documents.length > 0 && (
+        <Section title={t('applications.documents')}>
+          <DocumentList slots={definition.requiredDocs} documents={documents} />
+        </Section>
+      )}
+    </>
+  );
+}

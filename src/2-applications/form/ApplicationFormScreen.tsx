@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ApplicationForm } from './ApplicationForm';
+import { useFormSource } from './useFormSource';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { StateView } from '../../components/StateView';
+import { isEditable } from '../../drafts/draft';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function ApplicationFormScreen({ navigation, route }: ScreenProps<'ApplicationForm'>): ReactElement {
+  const { t } = useTranslation();
+  const source = useFormSource(route.params);
+  const { query, application, definition, loadedDraft } = source;
+
+  if (application && !isEditable(application)) {
+    return (
+      <Screen>
+        <StateView
+          icon="lock-closed-outline"
+          title={t('applications.notEditableTitle')}
+          message={t('applications.notEditableMessage')}
+          action={{
+            label: t('applications.viewRequest'),
+            onPress: () => navigation.popTo('RequestDetail', { applicationId: application.id }),
+          }}
+        />
+      </Screen>
+    );
+  }
+  if (definition && loadedDraft) {
+    return (
+      <ApplicationForm
+        key={loadedDraft.baseVersion}
+        {...source}
+        definition={definition}
+        loadedDraft={loadedDraft}
+      />
+    );
+  }
+  return (
+    <Screen>
+      <QueryView query={query}>
+        {() =>
+          definition ? (
+            <Skeleton shape="detail" />
+          ) : (
+            <StateView
+              icon="archive-outline"
+              title={t('catalogue.unavailable')}
+              message={t('errors.service_inactive')}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,150 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { describeAcceptedFiles } from '../../1-catalogue/catalogue';
+import type { ApplicationDocument, DocDef } from '../../api/types';
+import { LinkButton } from '../../components/Button';
+import { Card } from '../../components/Card';
+import type { FormData } from '../../components/form/useConfiguredForm';
+import { useFormControl } from '../../components/form/useFormControl';
+import { Icon } from '../../components/Icon';
+import { ErrorMessage, RequestError } from '../../components/Notice';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { showErrorToast } from '../../components/toast';
+import type { Slot } from '../../drafts/DocumentUploader';
+import { useDraftServices } from '../../drafts/DraftsProvider';
+import { useDraftSelector, useUpload } from '../../drafts/hooks';
+import { localize } from '../../i18n';
+import type { AppNavigation } from '../../navigation/routes';
+import { SPACING, useColors } from '../../theme';
+import { convertToRemoteFile, describeFile, getFileIcon } from '../documents';
+import { FileSourceButtons } from './FileSourceButtons';
+import { PendingAttachment } from './PendingAttachment';
+
+interface DocumentSlotProps {
+  draftId: string;
+  definition: DocDef;
+  uploaded: ApplicationDocument | undefined;
+}
+
+export function DocumentSlot({ draftId, definition, uploaded }: DocumentSlotProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const slot = { draftId, docKey: definition.key };
+  const path = `documents.${definition.key}` as const;
+  const { errorCode, frameRef } = useFormControl(path);
+  const { clearErrors } = useFormContext<FormData>();
+  const attachment = useDraftSelector(draftId, draft => draft?.attachments[definition.key]);
+  const upload = useUpload(slot);
+  const label = localize(definition, 'label');
+
+  useEffect(() => clearErrors(path), [attachment, clearErrors, path, uploaded?.id]);
+
+  return (
+    <Card
+      ref={frameRef}
+      role="group"
+      aria-label={label}
+      style={[styles.card, errorCode !== undefined && [styles.invalid, { borderColor: colors.error }]]}
+    >
+      {attachment ? (
+        <PendingAttachment slot={slot} label={label} attachment={attachment} />
+      ) : uploaded ? (
+        <UploadedDocument slot={slot} definition={definition} uploaded={uploaded} />
+      ) : (
+        <View style={styles.details}>
+          <View style={styles.heading}>
+            <Text variant="label">{definition.required ? label : t('form.optionalLabel', { label })}</Text>
+            <Text variant="caption" color="textSecondary">
+              {describeAcceptedFiles(definition)}
+            </Text>
+          </View>
+          <FileSourceButtons slot={slot} definition={definition} />
+        </View>
+      )}
+      {(errorCode !== undefined || upload?.state === 'refused') && (
+        <View style={styles.details}>
+          {upload?.state === 'refused' ? (
+            <RequestError error={upload.error} />
+          ) : (
+            <ErrorMessage message={t(getErrorKey(errorCode))} />
+          )}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+function getErrorKey(
+  errorCode?: string,
+): 'applications.documentRequired' | 'applications.uploadPending' | 'errors.file_type_not_allowed' {
+  if (errorCode === 'required') {
+    return 'applications.documentRequired';
+  }
+  return errorCode === 'upload_pending' ? 'applications.uploadPending' : 'errors.file_type_not_allowed';
+}
+
+function UploadedDocument({
+  slot,
+  definition,
+  uploaded,
+}: {
+  slot: Slot;
+  definition: DocDef;
+  uploaded: ApplicationDocument;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation<AppNavigation>();
+  const { uploader } = useDraftServices();
+  const [isReplacing, setIsReplacing] = useState(false);
+  const title = localize(definition, 'label');
+
+  return (
+    <>
+      <Row
+        icon={getFileIcon(uploaded.mime)}
+        title={title}
+        subtitle={describeFile(uploaded)}
+        trailing={<Icon name="checkmark-circle" color="success" />}
+      />
+      <View style={styles.links}>
+        <LinkButton
+          label={t('applications.view')}
+          onPress={() => navigation.navigate('FileViewer', { title, file: convertToRemoteFile(uploaded) })}
+        />
+        <LinkButton
+          label={t(isReplacing ? 'common.cancel' : 'applications.replace')}
+          onPress={() => setIsReplacing(!isReplacing)}
+        />
+        <LinkButton
+          label={t('applications.remove')}
+          color="error"
+          onPress={() => uploader.removeDocument(slot).catch(showErrorToast)}
+        />
+      </View>
+      {isReplacing && (
+        <View style={styles.details}>
+          <FileSourceButtons slot={slot} definition={definition} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACING.xs, gap: 0 },
+  invalid: { borderWidth: 2 },
+  heading: { paddingTop: SPACING.md },
+  details: { gap: SPACING.md, paddingBottom: SPACING.md },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.lg,
+    marginTop: -SPACING.md,
+    marginStart: 44,
+  },
+});

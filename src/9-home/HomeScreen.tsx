@@ -1,0 +1,74 @@
+import { t } from 'i18next';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useCatalogueQuery } from '../api/catalogue';
+import type { User } from '../api/types';
+import { IconButton } from '../components/Button';
+import { Logo } from '../components/Logo';
+import { QueryView } from '../components/QueryView';
+import { Screen } from '../components/Screen';
+import { Section } from '../components/Section';
+import { Text } from '../components/Text';
+import { useOpenTab } from '../components/useOpenTab';
+import { convertToQatarTime } from '../i18n/dates';
+import { isolateText } from '../i18n/text';
+import type { ScreenProps } from '../navigation/routes';
+import { useUser } from '../store/hooks';
+import { SPACING } from '../theme';
+import { DepartmentTiles } from './DepartmentTiles';
+import { NextTaskCard } from './NextTaskCard';
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
+  const user = useUser();
+  const openTab = useOpenTab();
+  const catalogueQuery = useCatalogueQuery();
+
+  return (
+    <Screen
+      query={catalogueQuery}
+      leading={
+        <View style={styles.brand}>
+          <Logo size={32} color="onPrimaryContainer" />
+          <Text variant="heading">{t('common.appName')}</Text>
+        </View>
+      }
+      trailing={
+        <>
+          <IconButton
+            icon="notifications-outline"
+            label={t('notifications.title')}
+            onPress={() => navigation.navigate('Inbox')}
+          />
+          <IconButton
+            icon="settings-outline"
+            label={t('settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
+      }
+    >
+      <Text variant="title">{getGreeting(user)}</Text>
+      <NextTaskCard user={user} />
+      <Section
+        title={t('catalogue.title')}
+        link={{ label: t('common.seeAll'), onPress: () => openTab('Catalogue') }}
+      >
+        <QueryView query={catalogueQuery} skeleton="list">
+          {catalogue => <DepartmentTiles catalogue={catalogue} />}
+        </QueryView>
+      </Section>
+    </Screen>
+  );
+}
+
+function getGreeting(user: User | null): string {
+  const greeting = t(convertToQatarTime(Date.now()).getUTCHours() < 12 ? 'home.morning' : 'home.afternoon');
+  // The first word of a company's name is not a name, and neither is the first half of عبد الله.
+  const firstName = user?.idType === 'personal' ? /^(عبد |Abdul )?\S+/.exec(user.fullName)?.[0] : undefined;
+  return firstName ? t('home.greeting', { greeting, name: isolateText(firstName) }) : greeting;
+}
+
+const styles = StyleSheet.create({
+  brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+});

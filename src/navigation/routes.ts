@@ -1,0 +1,52 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { RemoteFile } from '../api/files';
+import type { ApplicationFilter } from '../api/types';
+
+/** Screens that keep the tab bar. Each tab's stack can show any of them. */
+export type TabStackRoutes = {
+  Home: undefined;
+  Catalogue: undefined;
+  Department: { departmentId: string };
+  MyRequests: { filter?: ApplicationFilter } | undefined;
+  MyLicences: undefined;
+  Queue: undefined;
+  Inbox: undefined;
+  Settings: undefined;
+};
+
+/** Each tab is named after the first screen of its stack. */
+export type TabName = 'Home' | 'Catalogue' | 'MyRequests' | 'MyLicences' | 'Queue';
+export type TabRoutes = {
+  [Name in TabName as `${Name}Tab`]: NavigatorScreenParams<TabStackRoutes> | undefined;
+};
+
+/** Screens that cover the tab bar. */
+export type RootRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  SignIn: AccountStepParams;
+  Profile: AccountStepParams;
+  MobileCode: AccountStepParams;
+  ServiceDetail: { serviceId: string };
+  /** `serviceId` starts a new draft; without it, the application exists already. */
+  ApplicationForm: { applicationId: string; serviceId?: string };
+  Confirmation: { applicationId: string };
+  RequestDetail: { applicationId: string };
+  FileViewer: { title: string; file: RemoteFile };
+  Payment: { applicationId: string };
+  Checkout: { applicationId: string; paymentId: string; pageUrl: string; returnUrl: string };
+  PaymentResult: { applicationId: string; paymentId: string };
+  Receipt: { receiptUrl: string; reference: string };
+  Licence: { licenceId: string };
+  ReviewDetail: { applicationId: string };
+  ReviewDocuments: { applicationId: string; docKey: string };
+  ReplyTemplates: undefined;
+};
+
+/** `nextForm` is the application form that asked for the sign-in, and opens after the last step. */
+export type AccountStepParams = { nextForm?: RootRoutes['ApplicationForm'] } | undefined;
+
+export type Routes = TabStackRoutes & RootRoutes;
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+export type AppNavigation = NativeStackNavigationProp<Routes>;
