@@ -1,0 +1,26 @@
+interface SystemDialog {
+  close(): void;
+  closed: Promise<void>;
+}
+
+/** Stands in for an interface that the phone's operating system draws above the app. */
+export function showSystemDialog(label: string, ...content: (Node | string)[]): SystemDialog {
+  const dialog = Object.assign(document.createElement('dialog'), {
+    className: 'system-dialog',
+    ariaLabel: label,
+    dir: 'ltr',
+  });
+  const closeButton = Object.assign(document.createElement('button'), {
+    textContent: 'Close',
+    onclick: () => dialog.close(),
+  });
+  const container = document.createElement('div');
+  container.append(...content);
+  dialog.append(container, closeButton);
+  document.body.append(dialog);
+  dialog.showModal();
+  const closed = new Promise(resolve => dialog.addEventListener('close', resolve)).then(() =>
+    dialog.remove(),
+  );
+  return { close: () => dialog.close(), closed };
+}

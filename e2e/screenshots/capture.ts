@@ -1,0 +1,31 @@
+import type { Language } from '../../src/api/types';
+import type { Account } from '../support/Account';
+import type { Phone } from '../support/Phone';
+import { expect, test } from '../support/test';
+
+const LANGUAGES: Language[] = ['en', 'ar'];
+const THEMES = ['dark', 'light'] as const;
+
+export interface CaptureTools {
+  openPhone(account?: Account): Promise<Phone>;
+  /** Waits for loading to end, unless the loading state itself is the subject. */
+  captureScreen(phone: Phone, name: string, options?: { isLoading?: boolean }): Promise<void>;
+}
+
+/** Declares `captureFlow` once per language and theme. Files go to `build/screenshots/<language>-<theme>/`. */
+export function defineCapture(title: string, captureFlow: (tools: CaptureTools) => Promise<void>): void {
+  for (const language of LANGUAGES) {
+    for (const theme of THEMES) {
+      test(`${title} ${language}-${theme}`, ({ openPhone }) =>
+        captureFlow({
+          openPhone: account => openPhone({ account, language, theme }),
+          async captureScreen({ page }, name, { isLoading = false } = {}) {
+            if (!isLoading) {
+              await expect(page.getByRole('progressbar')).toHaveCount(0);
+            }
+            await page.screenshot({ path: `build/screenshots/${language}-${theme}/${name}.png` });
+          },
+        }));
+    }
+  }
+}
