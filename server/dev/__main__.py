@@ -12,7 +12,7 @@ from typing import Annotated
 import typer
 
 from dev.database import create_database_if_absent, drop_database
-from dev.environment import Ports, create_environment, get_database_url
+from dev.environment import Ports, create_environment, get_database_url, get_public_host
 from dev.seed import seed_database
 from maydan.core.resources import run_async_task
 from maydan.migrations import upgrade_database
@@ -44,16 +44,20 @@ def run_servers(
         uvicorn = ["uvicorn", "--factory", "--log-level=warning"]
         reload_options = [] if temporary else ["--reload", "--reload-dir=maydan"]
         celery = ["celery", "--app=maydan.worker", "--quiet"]
-        for arguments in (
+        commands = [
             [*uvicorn, "dev.fakes.app:create_app", f"--port={ports.fakes}"],
             [*uvicorn, "maydan.main:create_app", f"--port={ports.api}", *reload_options],
             [*celery, "worker", "--pool=threads", "--concurrency=4"],
             [*celery, "beat", f"--schedule={state_directory / 'beat-schedule'}"],
-        ):
+        ]
+        host = get_public_host()
+        if host not in ("localhost", "127.0.0.1"):
+            commands.append(["dev.port_forwarder", host, str(ports.api), str(ports.fakes)])
+        for arguments in commands:
             process = exit_stack.enter_context(subprocess.Popen([sys.executable, "-m", *arguments]))
             exit_stack.callback(process.terminate)
-        typer.echo(f"API                  http://localhost:{ports.api}")
-        typer.echo(f"Sent SMS and e-mail  http://localhost:{ports.fakes}")
+        typer.echo(f"API                  http://{host}:{ports.api}")
+        typer.echo(f"Sent SMS and e-mail  http://{host}:{ports.fakes}")
         os.wait()
         raise typer.Exit(1)
 

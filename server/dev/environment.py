@@ -38,14 +38,19 @@ def get_database_url(name_suffix: str = "") -> str:
     return url.set(database=f"{url.database}{name_suffix}").render_as_string(hide_password=False)
 
 
+def get_public_host() -> str:
+    """Return `DEV_HOST`, the address at which a physical phone reaches this computer, or localhost."""
+    return os.environ.get("DEV_HOST") or "localhost"
+
+
 def create_environment(database_url: str, ports: Ports, storage_directory: Path) -> dict[str, str]:
-    fakes_url = f"http://localhost:{ports.fakes}"
+    fakes_url = f"http://{get_public_host()}:{ports.fakes}"
     broker_url = make_url(database_url).set(drivername="sqla+postgresql+psycopg")
     preview_port = os.environ.get("PREVIEW_PORT", DEFAULT_PREVIEW_PORT)
     redirect_urls = ["qa.maydan.app:/oauth2redirect", f"http://localhost:{preview_port}/redirect.html"]
     environment = {
         "DATABASE_URL": database_url,
-        "PUBLIC_URL": f"http://localhost:{ports.api}",
+        "PUBLIC_URL": f"http://{get_public_host()}:{ports.api}",
         "SECRET_KEY": "development-secret-key-0123456789abcdef",
         "CELERY_BROKER_URL": broker_url.render_as_string(hide_password=False),
         "STORAGE_URL": str(storage_directory),

@@ -1,21 +1,47 @@
 """The operator's command line."""
 
+from typing import Annotated
+
 import typer
+import uvicorn
 
 from maydan.accounts.commands import commands as staff_commands
 from maydan.applications.commands import commands as licence_commands
 from maydan.catalogue.commands import commands as catalogue_commands
+from maydan.core.logs import LOGGING_CONFIG
 from maydan.migrations import upgrade_database
-from maydan.settings import DatabaseSettings
+from maydan.operations.commands import commands as operation_commands
+from maydan.settings import DatabaseSettings, Settings
 
 cli = typer.Typer(help="Operate the Maydan server.", no_args_is_help=True, pretty_exceptions_enable=False)
 cli.add_typer(catalogue_commands, name="catalogue")
 cli.add_typer(licence_commands, name="licence")
 cli.add_typer(staff_commands, name="staff")
+cli.add_typer(operation_commands)
 
 
 @cli.command("migrate")
 def migrate_database() -> None:
     """Apply the pending database migrations."""
-    upgrade_database(DatabaseSettings())
+    upgrade_database(DatabaseSettings.load())
     typer.echo("The database is up to date.")
+
+
+@cli.command("serve")
+def serve_api(
+    host: str = "127.0.0.1",
+    port: int = 8000,
+    workers: Annotated[int, typer.Option(min=1, help="The number of API processes.")] = 1,
+) -> None:
+    """Serve the API, with JSON logs on standard output."""
+    Settings.load()  # Reports invalid settings once, before any process starts.
+    uvicorn.run(
+        "maydan.main:create_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        log_config=LOGGING_CONFIG,
+        access_log=False,
+        server_header=False,
+    )

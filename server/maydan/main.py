@@ -1,4 +1,4 @@
-"""The HTTP API. Serve it with `uvicorn --factory maydan.main:create_app`."""
+"""The HTTP API. Serve it with `maydan serve`."""
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -18,6 +18,7 @@ from maydan.content.ministry import load_ministry
 from maydan.content.router import router as content_router
 from maydan.core.changes import open_change_listener
 from maydan.core.error_responses import ErrorResponse, register_error_handlers
+from maydan.core.logs import AccessLogMiddleware
 from maydan.core.middleware import BodyLimitMiddleware, CorrelationIdMiddleware
 from maydan.core.resources import open_resources
 from maydan.licences.router import router as licences_router
@@ -25,6 +26,7 @@ from maydan.licences.verification_router import router as verification_router
 from maydan.memberships.router import router as memberships_router
 from maydan.notifications.live_router import router as live_router
 from maydan.notifications.router import router as notifications_router
+from maydan.operations.router import router as operations_router
 from maydan.payments.router import router as payments_router
 from maydan.review.router import router as review_router
 from maydan.settings import Settings
@@ -45,6 +47,7 @@ ROUTERS = (
     payments_router,
     review_router,
     account_deletion_router,
+    operations_router,
 )
 
 
@@ -73,6 +76,7 @@ def create_app() -> FastAPI:
     )
     app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=4)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(AccessLogMiddleware)
     app.add_middleware(CorrelationIdMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:

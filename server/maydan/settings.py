@@ -1,10 +1,10 @@
 """Settings, read from environment variables. A missing required setting stops start-up and is named."""
 
 from pathlib import Path
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 
-from pydantic import AfterValidator, BaseModel, Field, SecretStr
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import AfterValidator, BaseModel, Field, SecretStr, ValidationError, model_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict, SettingsError
 from sqlalchemy import URL, make_url
 
 BaseUrl = Annotated[str, Field(pattern=r"^https?://"), AfterValidator(lambda url: url.rstrip("/"))]
@@ -69,11 +69,24 @@ class MinistrySettings(BaseModel):
 
 
 class DatabaseSettings(BaseSettings):
-    """The subset that migrations and the CLI need."""
+    """The subset that migrations need."""
 
     model_config = SettingsConfigDict(env_nested_delimiter="__", hide_input_in_errors=True)
 
-    database_url: str
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+\w+)?://")
+
+    @classmethod
+    def load(cls) -> Self:
+        """Read the environment, or exit with a message that names each variable at fault."""
+        try:
+            return cls()
+        except SettingsError as error:
+            raise SystemExit(f"Invalid settings: {error}") from None
+        except ValidationError as error:
+            lines = [
+                f"  {'__'.join(map(str, item['loc'])).upper()}: {item['msg']}" for item in error.errors()
+            ]
+            raise SystemExit("\n".join(["Missing or invalid environment variables:", *lines])) from None
 
     @property
     def async_database_url(self) -> URL:
@@ -84,7 +97,8 @@ class Settings(DatabaseSettings):
     public_url: BaseUrl
     secret_key: SecretStr = Field(min_length=32)
     celery_broker_url: str
-    storage_url: str
+    storage_url: str = Field(min_length=1)
+    database_pool_size: int = Field(default=15, ge=1)
     google: GoogleSettings
     apple: AppleSettings
     smtp: SmtpSettings
@@ -92,3 +106,9 @@ class Settings(DatabaseSettings):
     payment_gateway: GatewaySettings
     push_gateway: GatewaySettings | None = None
     ministry: MinistrySettings = MinistrySettings()
+
+    @model_validator(mode="before")
+    @classmethod
+    def add_absent_groups(cls, values: dict[str, object]) -> dict[str, object]:
+        """Validate an absent group as an empty one, so that the error names each required variable."""
+        return {name: {} for name in ("google", "apple", "smtp", "sms", "payment_gateway")} | values

@@ -132,7 +132,7 @@ class Document(Entity):
     application_id: Mapped[UUID] = mapped_column(ForeignKey(Application.id, ondelete="CASCADE"), index=True)
     doc_key: Mapped[str]
     is_current: Mapped[bool] = mapped_column(default=True)
-    storage_key: Mapped[str]
+    storage_key: Mapped[str] = mapped_column(index=True)
     file_name: Mapped[str]
     mime: Mapped[str]
     size_bytes: Mapped[int]

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from maydan.core.clock import get_now
@@ -15,6 +15,7 @@ class ContentImage(Entity):
 
     list_storage_key: Mapped[str]
     detail_storage_key: Mapped[str]
+    created_at: Mapped[datetime] = mapped_column(default=get_now, server_default=func.now())
 
 
 class ContentItem(Entity):

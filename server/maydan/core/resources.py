@@ -7,8 +7,10 @@ from dataclasses import dataclass
 from typing import TypeVar
 
 import httpx2
-from sqlalchemy import NullPool, Pool
-from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
+from sqlalchemy import NullPool, event
+from sqlalchemy.exc import DisconnectionError
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
+from sqlalchemy.pool import ConnectionPoolEntry
 
 from maydan.core.storage import FileStorage
 from maydan.core.task_queue import TASK_QUEUE_KEY, TaskQueue
@@ -24,32 +26,56 @@ Result = TypeVar("Result")
 class Resources:
     settings: Settings
     session_factory: async_sessionmaker[AsyncSession]
+    # Shares the pool. A single statement on it needs no BEGIN and COMMIT round trips.
+    autocommit_engine: AsyncEngine
     storage: FileStorage
     http_client: httpx2.AsyncClient
 
 
+def _replace_closed_connection(_connection: object, pool_entry: ConnectionPoolEntry, _proxy: object) -> None:
+    """Recover from a database restart. Unlike `pool_pre_ping`, this check costs no round trip."""
+    assert pool_entry.driver_connection is not None
+    if pool_entry.driver_connection.is_closed():
+        raise DisconnectionError
+
+
+def _create_engine(settings: Settings, is_pooled: bool) -> AsyncEngine:
+    # An overflow connection is closed after each use, which is slowest under load, so the pool has none.
+    pool_options = {"pool_size": settings.database_pool_size, "max_overflow": 0, "pool_timeout": 10}
+    engine = create_async_engine(
+        settings.async_database_url,
+        hide_parameters=True,  # Keeps ID numbers and form values out of exceptions.
+        **(pool_options if is_pooled else {"poolclass": NullPool}),
+    )
+    event.listen(engine.sync_engine, "checkout", _replace_closed_connection)
+    return engine
+
+
 @asynccontextmanager
-async def open_resources(
-    settings: Settings, pool_class: type[Pool] | None = None
-) -> AsyncIterator[Resources]:
-    # hide_parameters keeps ID numbers and form values out of logged exceptions.
-    engine = create_async_engine(settings.async_database_url, poolclass=pool_class, hide_parameters=True)
+async def open_resources(settings: Settings, *, is_pooled: bool = True) -> AsyncIterator[Resources]:
+    engine = _create_engine(settings, is_pooled)
     try:
         async with httpx2.AsyncClient(timeout=UPSTREAM_TIMEOUT_SECONDS) as http_client:
             with closing(TaskQueue(settings.celery_broker_url)) as task_queue:
                 session_factory = async_sessionmaker(
                     engine, expire_on_commit=False, info={TASK_QUEUE_KEY: task_queue, SETTINGS_KEY: settings}
                 )
-                yield Resources(settings, session_factory, FileStorage(settings.storage_url), http_client)
+                autocommit_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
+                storage = FileStorage(settings.storage_url)
+                yield Resources(settings, session_factory, autocommit_engine, storage, http_client)
     finally:
         await engine.dispose()
 
 
 def run_async_task(operation: Callable[[AsyncSession, Resources], Awaitable[Result]]) -> Result:
     """Run `operation` from synchronous code (a Celery task, a CLI command) and commit its session."""
+    settings = Settings.load()
 
     async def run_operation() -> Result:
-        async with open_resources(Settings(), NullPool) as resources, resources.session_factory() as session:
+        async with (
+            open_resources(settings, is_pooled=False) as resources,
+            resources.session_factory() as session,
+        ):
             result = await operation(session, resources)
             await session.commit()
             return result

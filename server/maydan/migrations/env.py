@@ -10,8 +10,9 @@ from sqlalchemy.ext.asyncio import create_async_engine
 from maydan.core.database import Base, TypedJson
 from maydan.settings import DatabaseSettings
 
-# Importing the API registers every model in Base.metadata.
+# These imports register every model in Base.metadata.
 import_module("maydan.main")
+import_module("maydan.operations.models")
 
 
 def render_item(item_type: str, item: object, autogen_context: AutogenContext) -> str | Literal[False]:
