@@ -1,3 +1,4 @@
+import { calendar } from './calendar';
 import { filePicker, fileStorage, fileTransfer } from './files';
 import { printing, sharing } from './pdf';
 import { createSignIn } from './signIn';
@@ -46,6 +47,7 @@ export const browserAdapters: Adapters = {
   },
   printing,
   sharing,
+  calendar,
   layoutDirection: {
     applyDirection(isRightToLeft) {
       const direction = isRightToLeft ? 'rtl' : 'ltr';

@@ -44,4 +44,5 @@ export const sharing: Sharing = {
   async sharePdf(uri, fileName) {
     Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
   },
+  shareText: (_subject, text) => showSystemDialog('Share sheet', text).closed,
 };

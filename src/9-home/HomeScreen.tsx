@@ -1,8 +1,10 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCatalogueQuery } from '../api/catalogue';
+import { useHomeQuery } from '../api/content';
 import type { User } from '../api/types';
 import { IconButton } from '../components/Button';
 import { Logo } from '../components/Logo';
@@ -17,16 +19,19 @@ import type { ScreenProps } from '../navigation/routes';
 import { useUser } from '../store/hooks';
 import { SPACING } from '../theme';
 import { DepartmentTiles } from './DepartmentTiles';
+import { LatestContent } from './LatestContent';
 import { NextTaskCard } from './NextTaskCard';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const user = useUser();
   const openTab = useOpenTab();
   const catalogueQuery = useCatalogueQuery();
+  const homeQuery = useHomeQuery();
+  const queryClient = useQueryClient();
 
   return (
     <Screen
-      query={catalogueQuery}
+      query={{ ...homeQuery, refetch: () => queryClient.refetchQueries({ type: 'active' }) }}
       leading={
         <View style={styles.brand}>
           <Logo size={32} color="onPrimaryContainer" />
@@ -58,6 +63,12 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           {catalogue => <DepartmentTiles catalogue={catalogue} />}
         </QueryView>
       </Section>
+      {/* Without the catalogue, the section above already shows the skeleton or the error. */}
+      {(catalogueQuery.data ?? homeQuery.data) && (
+        <QueryView query={homeQuery} skeleton="list">
+          {content => <LatestContent content={content} />}
+        </QueryView>
+      )}
     </Screen>
   );
 }

@@ -21,6 +21,8 @@ import { LicenceScreen } from '../4-licences/LicenceScreen';
 import { ReplyTemplatesScreen } from '../5-review/ReplyTemplatesScreen';
 import { ReviewDetailScreen } from '../5-review/ReviewDetailScreen';
 import { ReviewDocumentsScreen } from '../5-review/ReviewDocumentsScreen';
+import { EventDetailScreen } from '../6-content/EventDetailScreen';
+import { NewsDetailScreen } from '../6-content/NewsDetailScreen';
 import { useAccountSynchronization } from '../api/account';
 import { getLanguage } from '../i18n';
 import { getDirection } from '../i18n/languages';
@@ -52,6 +54,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="ServiceDetail" component={ServiceDetailScreen} />
+        <Stack.Screen name="NewsDetail" component={NewsDetailScreen} />
+        <Stack.Screen name="EventDetail" component={EventDetailScreen} />
         <Stack.Group screenLayout={renderForUser}>
           <Stack.Screen name="Profile" component={ProfileScreen} />
           <Stack.Screen name="MobileCode" component={MobileCodeScreen} />

@@ -10,6 +10,8 @@ import { DepartmentScreen } from '../1-catalogue/DepartmentScreen';
 import { MyRequestsScreen } from '../2-applications/MyRequestsScreen';
 import { MyLicencesScreen } from '../4-licences/MyLicencesScreen';
 import { QueueScreen } from '../5-review/QueueScreen';
+import { EventListScreen } from '../6-content/EventListScreen';
+import { NewsListScreen } from '../6-content/NewsListScreen';
 import { InboxScreen } from '../7-notifications/InboxScreen';
 import { SettingsScreen } from '../8-settings/SettingsScreen';
 import { HomeScreen } from '../9-home/HomeScreen';
@@ -47,6 +49,8 @@ function TabStack({ tabName }: { tabName: TabName }): ReactElement {
       <Stack.Screen name="Home" component={HomeScreen} />
       <Stack.Screen name="Catalogue" component={CatalogueScreen} />
       <Stack.Screen name="Department" component={DepartmentScreen} />
+      <Stack.Screen name="NewsList" component={NewsListScreen} />
+      <Stack.Screen name="EventList" component={EventListScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Group screenLayout={renderForUser}>
         <Stack.Screen name="MyRequests" component={MyRequestsScreen} />

@@ -12,6 +12,8 @@ export type TabStackRoutes = {
   MyRequests: { filter?: ApplicationFilter } | undefined;
   MyLicences: undefined;
   Queue: undefined;
+  NewsList: undefined;
+  EventList: undefined;
   Inbox: undefined;
   Settings: undefined;
 };
@@ -42,6 +44,8 @@ export type RootRoutes = {
   ReviewDetail: { applicationId: string };
   ReviewDocuments: { applicationId: string; docKey: string };
   ReplyTemplates: undefined;
+  NewsDetail: { newsId: string };
+  EventDetail: { eventId: string };
 };
 
 /** `nextForm` is the application form that asked for the sign-in, and opens after the last step. */

@@ -76,6 +76,20 @@ export interface Printing {
 /** Resolves when the system sheet closes, whether or not the user shared. */
 export interface Sharing {
   sharePdf(uri: string, fileName: string): Promise<void>;
+  shareText(subject: string, text: string): Promise<void>;
+}
+
+export interface CalendarEvent {
+  title: string;
+  location: string;
+  notes: string;
+  startsAt: string;
+  endsAt: string;
+}
+
+export interface Calendar {
+  /** Opens the system's event editor, prefilled. */
+  addEvent(event: CalendarEvent): Promise<'saved' | 'cancelled' | 'denied'>;
 }
 
 export interface LayoutDirection {
@@ -129,6 +143,7 @@ export interface Adapters {
   permissions: Permissions;
   printing: Printing;
   sharing: Sharing;
+  calendar: Calendar;
   layoutDirection: LayoutDirection;
   screenReader: ScreenReader;
   datePicker: DatePickerAdapter;

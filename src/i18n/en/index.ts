@@ -2,6 +2,7 @@ import account from './account.json';
 import applications from './applications.json';
 import catalogue from './catalogue.json';
 import common from './common.json';
+import content from './content.json';
 import errors from './errors.json';
 import form from './form.json';
 import home from './home.json';
@@ -16,6 +17,7 @@ export const en = {
   applications,
   catalogue,
   common,
+  content,
   errors,
   form,
   home,

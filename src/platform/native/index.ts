@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AccessibilityInfo, Linking } from 'react-native';
 
 import type { Adapters } from '../adapters';
+import { calendar } from './calendar';
 import { createConnectivity } from './connectivity';
 import { datePicker } from './datePicker';
 import { filePicker } from './filePicker';
@@ -31,6 +32,7 @@ export function createNativeAdapters(settings: SignInSettings): Adapters {
     permissions: { openSettings: () => Linking.openSettings() },
     printing,
     sharing,
+    calendar,
     layoutDirection,
     screenReader: { focusView: view => AccessibilityInfo.sendAccessibilityEvent(view, 'focus') },
     datePicker,

@@ -12,4 +12,8 @@ export const sharing: Sharing = {
     await copyFile(convertUriToPath(uri), cachePath);
     await Share.open({ url: `file://${encodeURI(cachePath)}`, type: 'application/pdf', failOnCancel: false });
   },
+
+  async shareText(subject, text) {
+    await Share.open({ subject, message: text, failOnCancel: false });
+  },
 };

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NewsArticle } from './articles';
+import { omitDeletedItem } from './omitDeletedItem';
+import { ShareButton } from './ShareButton';
+import { useNewsItemQuery } from '../api/content';
+import { QueryView } from '../components/QueryView';
+import { Screen } from '../components/Screen';
+import { localize } from '../i18n';
+import type { ScreenProps } from '../navigation/routes';
+
+export function NewsDetailScreen({ route }: ScreenProps<'NewsDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const query = omitDeletedItem(useNewsItemQuery(route.params.newsId));
+  return (
+    <Screen
+      title={t('content.news')}
+      query={query}
+      trailing={
+        query.data && (
+          <ShareButton
+            title={localize(query.data, 'title')}
+            text={localize(query.data, 'body')}
+            link={{ resource: 'news', id: query.data.id }}
+          />
+        )
+      }
+    >
+      <QueryView query={query}>{item => <NewsArticle item={item} />}</QueryView>
+    </Screen>
+  );
+}
