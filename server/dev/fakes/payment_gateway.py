@@ -94,7 +94,8 @@ async def complete_hosted_page(
 
 async def _settle_payment(payment: GatewayPayment, status: PaymentStatus, delay_seconds: int = 0) -> None:
     await asyncio.sleep(delay_seconds)
-    payment.status = status
+    if payment.status is not PaymentStatus.PAID:
+        payment.status = status
     body, headers = sign_message(payment.create_report())
     with suppress(httpx2.TransportError):
         async with httpx2.AsyncClient() as client:

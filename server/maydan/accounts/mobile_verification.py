@@ -7,6 +7,7 @@ from math import ceil
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from maydan.accounts.locking import lock_account
 from maydan.accounts.models import MobileAttemptCounter, MobileCode, User
 from maydan.core.clock import get_now
 from maydan.core.delivery import DeliveryError
@@ -25,7 +26,7 @@ LOCK_DURATION = timedelta(minutes=10)
 ACCOUNT_SEND_LIMIT = RateLimit("mobile_code_per_account", 5, timedelta(hours=1))
 NUMBER_SEND_LIMIT = RateLimit("mobile_code_per_number", 10, timedelta(hours=1))
 # A carrier places many users behind one address.
-ADDRESS_SEND_LIMIT = RateLimit("mobile_code_per_address", 500, timedelta(hours=1))
+ADDRESS_SEND_LIMIT = RateLimit("mobile_code_per_address", 2000, timedelta(hours=1))
 
 _SMS_TEMPLATES = {
     Language.ARABIC: "رمز التحقق في ميدان: {code}\nلا تشاركه مع أحد.",
@@ -36,9 +37,9 @@ _SMS_TEMPLATES = {
 async def send_mobile_code(
     session: AsyncSession, resources: Resources, user: User, client_address: str
 ) -> None:
-    await _lock_attempt_counter(session, user)
+    counter = await _lock_attempt_counter(session, resources.settings, user)
     await enforce_rate_limit(session, ACCOUNT_SEND_LIMIT, user.id)
-    await enforce_rate_limit(session, NUMBER_SEND_LIMIT, user.mobile)
+    await enforce_rate_limit(session, NUMBER_SEND_LIMIT, counter.mobile_signature)
     await enforce_rate_limit(session, ADDRESS_SEND_LIMIT, client_address)
     code = f"{secrets.randbelow(1_000_000):06}"
     signature = create_signature(resources.settings.secret_key, _get_signed_payload(user, code))
@@ -54,7 +55,7 @@ async def send_mobile_code(
 
 
 async def verify_mobile_code(session: AsyncSession, settings: Settings, user: User, typed_code: str) -> User:
-    counter = await _lock_attempt_counter(session, user)
+    counter = await _lock_attempt_counter(session, settings, user)
     mobile_code = await session.get(MobileCode, user.id)
     if mobile_code is None or mobile_code.expires_at <= get_now():
         raise UnprocessableError("mobile_code_expired", f"user_id={user.id} has no unexpired code")
@@ -76,12 +77,24 @@ async def verify_mobile_code(session: AsyncSession, settings: Settings, user: Us
     raise UnprocessableError("mobile_code_wrong", "code does not match", details={"count": remaining_count})
 
 
-async def _lock_attempt_counter(session: AsyncSession, user: User) -> MobileAttemptCounter:
-    await session.refresh(user, with_for_update={"key_share": True})
+async def _lock_attempt_counter(
+    session: AsyncSession, settings: Settings, user: User
+) -> MobileAttemptCounter:
+    await lock_account(session, user)
     if not user.mobile:
         raise ConflictError("profile_incomplete", f"user_id={user.id} has no mobile number")
-    await session.execute(insert(MobileAttemptCounter).values(mobile=user.mobile).on_conflict_do_nothing())
-    counter = await session.get_one(MobileAttemptCounter, user.mobile, with_for_update=True)
+    mobile_signature = create_signature(settings.secret_key, user.mobile.encode())
+    # The no-op update locks an existing row in the same statement, so the clean-up cannot delete it between.
+    statement = (
+        insert(MobileAttemptCounter)
+        .values(mobile_signature=mobile_signature)
+        .on_conflict_do_update(
+            index_elements=[MobileAttemptCounter.mobile_signature],
+            set_={"mobile_signature": mobile_signature},
+        )
+        .returning(MobileAttemptCounter)
+    )
+    counter = (await session.scalars(statement)).one()
     _require_unlocked(counter)
     return counter
 

@@ -40,6 +40,7 @@ class User(Entity):
     push_enabled: Mapped[bool] = mapped_column(default=True, server_default=true())
     expiry_reminders_enabled: Mapped[bool] = mapped_column(default=True, server_default=true())
     created_at: Mapped[datetime] = mapped_column(default=get_now)
+    deleted_at: Mapped[datetime | None]
 
     @property
     def profile_complete(self) -> bool:
@@ -112,11 +113,11 @@ class MobileCode(Base):
 
 
 class MobileAttemptCounter(Base):
-    """Wrong codes per number, independent of account and of resends."""
+    """Wrong codes per number. It outlives a resend and an account deletion, so it holds no plain number."""
 
     __tablename__ = "mobile_attempt_counters"
 
-    mobile: Mapped[str] = mapped_column(primary_key=True)
+    mobile_signature: Mapped[str] = mapped_column(primary_key=True)
     failure_count: Mapped[int] = mapped_column(default=0)
     locked_until: Mapped[datetime | None]
 

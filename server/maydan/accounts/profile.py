@@ -6,6 +6,7 @@ import phonenumbers
 from email_validator import EmailNotValidError, validate_email
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from maydan.accounts.locking import lock_account
 from maydan.accounts.models import IdType, User
 from maydan.accounts.schemas import ProfileRequest
 from maydan.core.errors import FieldErrorCode, InvalidFieldsError
@@ -41,7 +42,7 @@ async def update_profile(
         raise InvalidFieldsError(error_codes)
 
     # The lock keeps a concurrent verification of the old number from marking the new one verified.
-    await session.refresh(user, with_for_update={"key_share": True})
+    await lock_account(session, user)
     user.mobile_verified = user.mobile_verified and user.mobile == parsed_values["mobile"]
     user.full_name = parsed_values["fullName"]
     user.id_type = request.id_type

@@ -4,6 +4,7 @@ from fastapi import APIRouter
 
 from maydan.accounts import mobile_verification, profile, sessions, sign_in
 from maydan.accounts.dependencies import AuthSessionId, CurrentApplicant, CurrentUser
+from maydan.accounts.rate_limits import LIMIT_WRITES
 from maydan.accounts.schemas import (
     LanguageRequest,
     MobileCodeRequest,
@@ -16,6 +17,7 @@ from maydan.accounts.schemas import (
     UserResponse,
 )
 from maydan.core.dependencies import AppResources, ClientAddress, DatabaseSession
+from maydan.core.rate_limit import enforce_rate_limit
 
 router = APIRouter(tags=["accounts"])
 
@@ -34,8 +36,10 @@ async def create_session(
 
 @router.post("/auth/refresh")
 async def refresh_session(
-    session: DatabaseSession, resources: AppResources, body: RefreshRequest
+    session: DatabaseSession, resources: AppResources, client_address: ClientAddress, body: RefreshRequest
 ) -> TokenPair:
+    await enforce_rate_limit(session, sign_in.REFRESH_LIMIT, client_address)
+    await session.commit()  # A refused token counts too.
     return await sessions.rotate_refresh_token(session, resources.settings, body.refresh_token)
 
 
@@ -49,27 +53,27 @@ async def get_user(user: CurrentUser) -> UserResponse:
     return UserResponse.model_validate(user)
 
 
-@router.put("/me/profile")
+@router.put("/me/profile", dependencies=[LIMIT_WRITES])
 async def update_profile(
     session: DatabaseSession, resources: AppResources, user: CurrentApplicant, body: ProfileRequest
 ) -> UserResponse:
     return UserResponse.model_validate(await profile.update_profile(session, resources.settings, user, body))
 
 
-@router.put("/me/language")
+@router.put("/me/language", dependencies=[LIMIT_WRITES])
 async def update_language(user: CurrentUser, body: LanguageRequest) -> UserResponse:
     user.language = body.language
     return UserResponse.model_validate(user)
 
 
-@router.post("/me/mobile/code", status_code=HTTPStatus.NO_CONTENT)
+@router.post("/me/mobile/code", status_code=HTTPStatus.NO_CONTENT, dependencies=[LIMIT_WRITES])
 async def send_mobile_code(
     session: DatabaseSession, resources: AppResources, user: CurrentApplicant, client_address: ClientAddress
 ) -> None:
     await mobile_verification.send_mobile_code(session, resources, user, client_address)
 
 
-@router.post("/me/mobile/verify")
+@router.post("/me/mobile/verify", dependencies=[LIMIT_WRITES])
 async def verify_mobile_code(
     session: DatabaseSession, resources: AppResources, user: CurrentApplicant, body: MobileCodeRequest
 ) -> UserResponse:

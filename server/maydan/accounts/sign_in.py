@@ -8,6 +8,7 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from maydan.accounts.id_tokens import VerifiedIdentity, verify_id_token
+from maydan.accounts.locking import lock_account
 from maydan.accounts.models import AppleAccount, Identity, SignInNonce, User
 from maydan.accounts.schemas import SignInRequest, SignInResponse, UserResponse
 from maydan.accounts.sessions import create_auth_session
@@ -20,7 +21,8 @@ from maydan.core.text import Language
 
 NONCE_LIFETIME = timedelta(minutes=15)
 # A carrier places many users behind one address.
-SIGN_IN_LIMIT = RateLimit("sign_in_per_address", 1000, timedelta(minutes=10))
+SIGN_IN_LIMIT = RateLimit("sign_in_per_address", 3000, timedelta(minutes=10))
+REFRESH_LIMIT = RateLimit("refresh_per_address", 3000, timedelta(minutes=1))
 
 
 async def create_nonce(session: AsyncSession, client_address: str) -> str:
@@ -40,6 +42,7 @@ async def sign_in_user(session: AsyncSession, resources: Resources, request: Sig
     if request.provider == "apple" and (apple_account := await session.get(AppleAccount, identity.subject)):
         identity = replace(identity, full_name=apple_account.full_name)
     user = await _get_or_create_user(session, identity, request.language)
+    await lock_account(session, user)
     user.language = request.language
     if identity.verified_email is not None:
         await bind_invitation(session, user, identity.verified_email)

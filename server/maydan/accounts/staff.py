@@ -2,9 +2,10 @@
 
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import column, select, table, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from maydan.accounts.locking import lock_account
 from maydan.accounts.models import Role, StaffInvitation, User
 from maydan.accounts.profile import parse_email
 from maydan.catalogue.models import Department
@@ -13,6 +14,11 @@ from maydan.core.clock import get_now
 from maydan.core.errors import ConflictError, NotFoundError, UnprocessableError
 
 INVITATION_LIFETIME = timedelta(days=7)
+
+# The applications package imports this one, so its model is not available here.
+_applications = table(
+    "applications", *(column(name) for name in ("id", "department_id", "status", "reviewer_id", "version"))
+)
 
 
 async def invite_staff(
@@ -42,6 +48,9 @@ async def invite_staff(
 
 
 async def bind_invitation(session: AsyncSession, user: User, verified_email: str) -> None:
+    """An account holds one staff role, so that removing a member's invitation removes all access."""
+    if user.role is not Role.APPLICANT:
+        return
     invitation = await session.get(StaffInvitation, verified_email.lower(), with_for_update=True)
     if invitation is None or invitation.user_id is not None or invitation.expires_at <= get_now():
         return
@@ -64,11 +73,29 @@ async def remove_staff(session: AsyncSession, email: str) -> None:
     if invitation is None:
         raise NotFoundError("staff member", email)
     if invitation.user_id is not None:
-        user = await session.get_one(User, invitation.user_id)
-        user.role = Role.APPLICANT
-        user.department_id = None
-        await publish_change(session, ChangeKind.ACCESS, user.id, user.id)
+        await revoke_role(session, await session.get_one(User, invitation.user_id))
     await session.delete(invitation)
+
+
+async def revoke_role(session: AsyncSession, user: User) -> None:
+    """Make `user` an applicant. Applications under their review become unassigned, for a colleague."""
+    await lock_account(session, user)
+    if user.role is Role.REVIEWER:
+        released_ids = await session.scalars(
+            update(_applications)
+            .where(
+                _applications.c.department_id == user.department_id,
+                _applications.c.status == "underReview",
+                _applications.c.reviewer_id == user.id,
+            )
+            .values(reviewer_id=None, version=_applications.c.version + 1)
+            .returning(_applications.c.id)
+        )
+        for application_id in released_ids.all():
+            await publish_change(session, ChangeKind.APPLICATION, application_id, user.department_id)
+    user.role = Role.APPLICANT
+    user.department_id = None
+    await publish_change(session, ChangeKind.ACCESS, user.id, user.id)
 
 
 async def _get_department(session: AsyncSession, department_code: str) -> Department:

@@ -5,14 +5,17 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from maydan.accounts.locking import lock_account
 from maydan.accounts.models import User
-from maydan.applications.documents import clear_slot, get_slot
+from maydan.applications.documents import get_slot, replace_document
 from maydan.applications.models import Application, Document
 from maydan.applications.queries import get_application, get_definition, is_owned_by, list_current_documents
 from maydan.applications.schemas import DocumentResponse
+from maydan.applications.stored_files import delete_unused_files
 from maydan.catalogue.definitions import DocDef
 from maydan.catalogue.models import Service
 from maydan.core.errors import FieldErrorCode, InvalidFieldsError, NotFoundError
+from maydan.core.storage import FileStorage
 
 MAX_OFFERS_PER_SLOT = 5
 
@@ -34,15 +37,22 @@ async def list_reusable_documents(
     )
     offers: dict[str, list[DocumentResponse]] = {key: [] for key in slots}
     for document in candidates:
-        if document.storage_key not in listed_keys and _fits_slot(document, slots[document.doc_key]):
+        if document.storage_key not in listed_keys and fits_slot(document, slots[document.doc_key]):
             listed_keys.add(document.storage_key)
             offers[document.doc_key].append(DocumentResponse.model_validate(document))
     return [offer for slot_offers in offers.values() for offer in slot_offers[:MAX_OFFERS_PER_SLOT]]
 
 
 async def attach_document(
-    session: AsyncSession, user: User, application_id: UUID, doc_key: str, source_document_id: UUID
+    session: AsyncSession,
+    storage: FileStorage,
+    user: User,
+    application_id: UUID,
+    doc_key: str,
+    source_document_id: UUID,
 ) -> DocumentResponse:
+    # The lock keeps the source's file from being deleted before the copy commits.
+    await lock_account(session, user)
     application = await get_application(session, application_id, is_owned_by(user))
     slot = get_slot((await get_definition(session, application)).required_docs, doc_key)
     source = await session.scalar(
@@ -50,12 +60,10 @@ async def attach_document(
     )
     if source is None:
         raise NotFoundError("document", source_document_id)
-    if not _fits_slot(source, slot):
+    if not fits_slot(source, slot):
         raise InvalidFieldsError({"sourceDocumentId": FieldErrorCode.INVALID})
     document = _copy_document(source, application_id)
-    await clear_slot(session, user, application_id, doc_key)
-    session.add(document)
-    await session.flush()
+    await delete_unused_files(session, storage, user, await replace_document(session, user, document))
     return DocumentResponse.model_validate(document)
 
 
@@ -63,11 +71,11 @@ async def copy_documents(
     session: AsyncSession, source: Application, draft_id: UUID, slots: list[DocDef]
 ) -> None:
     for document in await list_current_documents(session, source):
-        if any(_fits_slot(document, slot) for slot in slots):
+        if any(fits_slot(document, slot) for slot in slots):
             session.add(_copy_document(document, draft_id))
 
 
-def _fits_slot(document: Document, slot: DocDef) -> bool:
+def fits_slot(document: Document, slot: DocDef) -> bool:
     return (
         document.doc_key == slot.key
         and document.mime in slot.mime_types

@@ -1,21 +1,24 @@
 """Upload, removal and download of an application's documents."""
 
+from collections.abc import Sequence
 from pathlib import PurePosixPath
 from typing import BinaryIO
 from urllib.parse import unquote
 from uuid import UUID
 
-from anyio import to_thread
 from sqlalchemy import ColumnElement, and_, any_, delete, exists, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from maydan.accounts.locking import lock_account
 from maydan.accounts.models import User
 from maydan.applications.models import Application, Document, Submission
 from maydan.applications.queries import get_application, get_definition, is_owned_by, is_reviewable_by
+from maydan.applications.quotas import enforce_storage_quota
+from maydan.applications.stored_files import delete_unused_files
 from maydan.applications.transitions import require_editable
 from maydan.catalogue.definitions import DocDef
 from maydan.core.clock import get_now
-from maydan.core.errors import FieldErrorCode, InvalidFieldsError, NotFoundError, UnprocessableError
+from maydan.core.errors import ApiError, FieldErrorCode, InvalidFieldsError, NotFoundError, UnprocessableError
 from maydan.core.storage import FileStorage
 from maydan.core.text import normalize_text
 from maydan.core.uploads import MimeType, inspect_file
@@ -50,13 +53,12 @@ async def upload_document(
     source: BinaryIO,
 ) -> Document:
     """Store the bytes, then replace the slot's document. A failure keeps the previous document."""
-    inspected_file = await to_thread.run_sync(inspect_file, source, slot.max_bytes)
+    inspected_file = await inspect_file(source, slot.max_bytes)
     if inspected_file.mime not in slot.mime_types:
         raise UnprocessableError(
             "file_type_not_allowed", f"mime={inspected_file.mime} is not allowed for docKey={slot.key}"
         )
     storage_key = await storage.store_file("documents", inspected_file.content)
-    await clear_slot(session, user, application_id, slot.key)
     document = Document(
         application_id=application_id,
         doc_key=slot.key,
@@ -65,12 +67,35 @@ async def upload_document(
         mime=inspected_file.mime,
         size_bytes=inspected_file.size_bytes,
     )
-    session.add(document)
-    await session.flush()
+    try:
+        await lock_account(session, user)
+        replaced_keys = await replace_document(session, user, document)
+        await enforce_storage_quota(session, user)
+    except ApiError:
+        await session.rollback()
+        await storage.delete_file(storage_key)
+        raise
+    await delete_unused_files(session, storage, user, replaced_keys)
     return document
 
 
-async def clear_slot(session: AsyncSession, user: User, application_id: UUID, doc_key: str) -> None:
+async def remove_document(
+    session: AsyncSession, storage: FileStorage, user: User, application_id: UUID, doc_key: str
+) -> None:
+    await lock_account(session, user)
+    removed_keys = await _clear_slot(session, user, application_id, doc_key)
+    await delete_unused_files(session, storage, user, removed_keys)
+
+
+async def replace_document(session: AsyncSession, user: User, document: Document) -> Sequence[str]:
+    """Make `document` its slot's current one, and return the storage keys of the rows that were deleted."""
+    deleted_keys = await _clear_slot(session, user, document.application_id, document.doc_key)
+    session.add(document)
+    await session.flush()
+    return deleted_keys
+
+
+async def _clear_slot(session: AsyncSession, user: User, application_id: UUID, doc_key: str) -> Sequence[str]:
     """Lock the application and detach the slot's document. One that was never submitted is deleted."""
     application = await get_application(session, application_id, is_owned_by(user), lock=True)
     require_editable(application)
@@ -78,8 +103,11 @@ async def clear_slot(session: AsyncSession, user: User, application_id: UUID, do
     in_slot = and_(
         Document.application_id == application_id, Document.doc_key == doc_key, Document.is_current
     )
-    await session.execute(delete(Document).where(in_slot, ~_is_submitted()))
+    deleted_keys = await session.scalars(
+        delete(Document).where(in_slot, ~is_submitted()).returning(Document.storage_key)
+    )
     await session.execute(update(Document).where(in_slot).values(is_current=False))
+    return deleted_keys.all()
 
 
 async def get_document(session: AsyncSession, user: User, document_id: UUID) -> Document:
@@ -88,7 +116,7 @@ async def get_document(session: AsyncSession, user: User, document_id: UUID) -> 
         select(Document)
         .join(Application)
         .where(
-            Document.id == document_id, or_(is_owned_by(user), and_(is_reviewable_by(user), _is_submitted()))
+            Document.id == document_id, or_(is_owned_by(user), and_(is_reviewable_by(user), is_submitted()))
         )
     )
     if document is None:
@@ -96,7 +124,7 @@ async def get_document(session: AsyncSession, user: User, document_id: UUID) -> 
     return document
 
 
-def _is_submitted() -> ColumnElement[bool]:
+def is_submitted() -> ColumnElement[bool]:
     return exists().where(
         Submission.application_id == Document.application_id, Document.id == any_(Submission.document_ids)
     )

@@ -6,6 +6,7 @@ from fastapi import APIRouter, Query, Request
 from fastapi.responses import StreamingResponse
 
 from maydan.accounts.dependencies import CurrentUser
+from maydan.accounts.rate_limits import LIMIT_UPLOADS, LIMIT_WRITES
 from maydan.applications import document_reuse, documents
 from maydan.applications.schemas import AttachDocumentRequest, DocumentResponse
 from maydan.catalogue.definitions import Key
@@ -16,7 +17,11 @@ from maydan.core.multipart import describe_upload, read_upload
 router = APIRouter(tags=["documents"])
 
 
-@router.post("/applications/{application_id}/documents", openapi_extra=describe_upload("docKey"))
+@router.post(
+    "/applications/{application_id}/documents",
+    openapi_extra=describe_upload("docKey"),
+    dependencies=[LIMIT_UPLOADS],
+)
 async def upload_document(
     request: Request,
     session: DatabaseSession,
@@ -45,9 +50,10 @@ async def list_reusable_documents(
     return await document_reuse.list_reusable_documents(session, user, service_id, application_id)
 
 
-@router.put("/applications/{application_id}/documents/{doc_key}")
+@router.put("/applications/{application_id}/documents/{doc_key}", dependencies=[LIMIT_WRITES])
 async def attach_document(
     session: DatabaseSession,
+    resources: AppResources,
     user: CurrentUser,
     application_id: UUID,
     doc_key: Key,
@@ -55,15 +61,19 @@ async def attach_document(
 ) -> DocumentResponse:
     """Replace the document of the slot with an earlier one, without an upload."""
     return await document_reuse.attach_document(
-        session, user, application_id, doc_key, body.source_document_id
+        session, resources.storage, user, application_id, doc_key, body.source_document_id
     )
 
 
-@router.delete("/applications/{application_id}/documents/{doc_key}", status_code=HTTPStatus.NO_CONTENT)
+@router.delete(
+    "/applications/{application_id}/documents/{doc_key}",
+    status_code=HTTPStatus.NO_CONTENT,
+    dependencies=[LIMIT_WRITES],
+)
 async def remove_document(
-    session: DatabaseSession, user: CurrentUser, application_id: UUID, doc_key: Key
+    session: DatabaseSession, resources: AppResources, user: CurrentUser, application_id: UUID, doc_key: Key
 ) -> None:
-    await documents.clear_slot(session, user, application_id, doc_key)
+    await documents.remove_document(session, resources.storage, user, application_id, doc_key)
 
 
 @router.get(

@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from maydan.accounts.dependencies import CurrentApplicant, CurrentUser
+from maydan.accounts.rate_limits import LIMIT_WRITES
 from maydan.applications import licence_listing, prefilled_drafts
 from maydan.applications.licence_schemas import LicenceFilter, LicenceItem, LicenceResponse
 from maydan.applications.schemas import ApplicationResponse, NewDraftRequest
@@ -31,7 +32,7 @@ async def get_licence(
     return await licence_listing.get_licence(session, resources.settings, user, licence_id)
 
 
-@router.post("/{licence_id}/renewal")
+@router.post("/{licence_id}/renewal", dependencies=[LIMIT_WRITES])
 async def start_renewal(
     session: DatabaseSession, user: CurrentApplicant, licence_id: UUID, body: NewDraftRequest
 ) -> ApplicationResponse:

@@ -6,10 +6,12 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from maydan.accounts.locking import lock_account
 from maydan.accounts.models import User
 from maydan.applications.document_reuse import copy_documents
 from maydan.applications.models import Application, ApplicationStatus
 from maydan.applications.queries import get_application, is_owned_by
+from maydan.applications.quotas import enforce_draft_quota
 from maydan.applications.renewal_rules import CLOSED_STATUSES, is_renewal_of, require_renewable
 from maydan.applications.schemas import ApplicationResponse
 from maydan.applications.service import describe_application, get_own_application
@@ -26,11 +28,12 @@ async def start_renewal(
     session: AsyncSession, user: User, licence_id: UUID, draft_id: UUID
 ) -> ApplicationResponse:
     """Return the licence's open renewal, or create one with the id `draft_id`."""
+    await lock_account(session, user)
     licence = await get_own_licence(session, user, licence_id)
     require_renewable(licence)
     assert licence.valid_to is not None
     require_renewal_window(licence.valid_to, get_today())
-    if renewal := await _lock_open_renewal(session, user, licence.application_id):
+    if renewal := await _find_open_renewal(session, licence.application_id):
         return await describe_application(session, renewal)
     source = await session.get_one(Application, licence.application_id)
     return await _create_prefilled_draft(session, user, source, draft_id, source.id)
@@ -40,20 +43,19 @@ async def copy_application(
     session: AsyncSession, user: User, application_id: UUID, draft_id: UUID
 ) -> ApplicationResponse:
     """The copy of a renewal renews the same licence, so an open renewal is returned in its place."""
+    await lock_account(session, user)
     source = await get_application(session, application_id, is_owned_by(user))
     if source.status not in CLOSED_STATUSES:
         raise ConflictError(
             "invalid_status", f"application_id={source.id} cannot be copied in status={source.status}"
         )
     renewed_id = source.renewed_application_id
-    if renewed_id and (renewal := await _lock_open_renewal(session, user, renewed_id)):
+    if renewed_id and (renewal := await _find_open_renewal(session, renewed_id)):
         return await describe_application(session, renewal)
     return await _create_prefilled_draft(session, user, source, draft_id, renewed_id)
 
 
-async def _lock_open_renewal(session: AsyncSession, user: User, renewed_id: UUID) -> Application | None:
-    """The row lock of the renewed application serializes the creation of its renewal."""
-    await get_application(session, renewed_id, is_owned_by(user), lock=True)
+async def _find_open_renewal(session: AsyncSession, renewed_id: UUID) -> Application | None:
     renewal = await session.scalar(select(Application).where(is_renewal_of(renewed_id)))
     if renewal is not None and renewal.status is ApplicationStatus.ISSUED:
         raise ConflictError(
@@ -86,5 +88,6 @@ async def _create_prefilled_draft(
         .returning(Application.id)
     )
     if created_id is not None:
+        await enforce_draft_quota(session, user)
         await copy_documents(session, source, created_id, service.required_docs)
     return await get_own_application(session, user, draft_id)

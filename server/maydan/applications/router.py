@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from maydan.accounts.dependencies import CurrentApplicant, CurrentUser
+from maydan.accounts.rate_limits import LIMIT_WRITES
 from maydan.applications import listing, prefilled_drafts, service, submission
 from maydan.applications.licences_router import router as licences_router
 from maydan.applications.schemas import (
@@ -39,7 +40,7 @@ async def count_actions(session: DatabaseSession, user: CurrentUser) -> ActionCo
     return await listing.count_actions(session, user)
 
 
-@router.post("/applications")
+@router.post("/applications", dependencies=[LIMIT_WRITES])
 async def create_draft(
     session: DatabaseSession, user: CurrentApplicant, body: CreateApplicationRequest
 ) -> ApplicationResponse:
@@ -53,28 +54,28 @@ async def get_application(
     return await service.get_own_application(session, user, application_id)
 
 
-@router.put("/applications/{application_id}/values")
+@router.put("/applications/{application_id}/values", dependencies=[LIMIT_WRITES])
 async def update_values(
     session: DatabaseSession, user: CurrentUser, application_id: UUID, body: UpdateValuesRequest
 ) -> ApplicationResponse:
     return await service.update_values(session, user, application_id, body)
 
 
-@router.post("/applications/{application_id}/submit")
+@router.post("/applications/{application_id}/submit", dependencies=[LIMIT_WRITES])
 async def submit_application(
     session: DatabaseSession, user: CurrentUser, application_id: UUID, body: VersionRequest
 ) -> ApplicationResponse:
     return await submission.submit_application(session, user, application_id, body.version)
 
 
-@router.post("/applications/{application_id}/withdraw")
+@router.post("/applications/{application_id}/withdraw", dependencies=[LIMIT_WRITES])
 async def withdraw_application(
     session: DatabaseSession, user: CurrentUser, application_id: UUID, body: VersionRequest
 ) -> ApplicationResponse:
     return await service.withdraw_application(session, user, application_id, body.version)
 
 
-@router.post("/applications/{application_id}/copy")
+@router.post("/applications/{application_id}/copy", dependencies=[LIMIT_WRITES])
 async def copy_application(
     session: DatabaseSession, user: CurrentApplicant, application_id: UUID, body: NewDraftRequest
 ) -> ApplicationResponse:

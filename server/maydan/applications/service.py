@@ -6,10 +6,12 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from maydan.accounts.locking import lock_account
 from maydan.accounts.models import User
 from maydan.applications.corrections import list_open_flags
 from maydan.applications.models import Application
 from maydan.applications.queries import describe_content, get_application, is_owned_by, list_current_documents
+from maydan.applications.quotas import enforce_draft_quota
 from maydan.applications.schemas import ApplicationResponse, CreateApplicationRequest, UpdateValuesRequest
 from maydan.applications.transitions import (
     Action,
@@ -54,7 +56,11 @@ async def create_draft(
         "service_id": request.service_id,
         "values": request.values,
     }
-    await session.execute(insert(Application).values(columns).on_conflict_do_nothing())
+    await lock_account(session, user)
+    if await session.scalar(
+        insert(Application).values(columns).on_conflict_do_nothing().returning(Application.id)
+    ):
+        await enforce_draft_quota(session, user)
     return await get_own_application(session, user, request.id)
 
 

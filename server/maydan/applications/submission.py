@@ -6,7 +6,9 @@ from sqlalchemy import exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from maydan.accounts.locking import lock_account
 from maydan.accounts.models import User
+from maydan.applications.document_reuse import fits_slot
 from maydan.applications.models import ApplicantDetails, Application, ReferenceCounter, Submission
 from maydan.applications.queries import get_application, get_definition, is_owned_by, list_current_documents
 from maydan.applications.renewal_rules import check_renewal_rules
@@ -26,6 +28,8 @@ async def submit_application(
     session: AsyncSession, user: User, application_id: UUID, version: int
 ) -> ApplicationResponse:
     """Submit `version`. Repeating the request returns the application and sends nothing."""
+    # Submitting a membership form can update another draft of the account.
+    await lock_account(session, user)
     application = await get_application(session, application_id, is_owned_by(user), lock=True)
     if await _is_version_submitted(session, application, version):
         return await describe_application(session, application)
@@ -82,7 +86,7 @@ async def _validate_content(
         if document is None:
             if slot.required:
                 error_codes[f"documents.{slot.key}"] = FieldErrorCode.REQUIRED
-        elif document.mime in slot.mime_types:
+        elif fits_slot(document, slot):
             document_ids.append(document.id)
         else:
             error_codes[f"documents.{slot.key}"] = FieldErrorCode.INVALID

@@ -113,7 +113,15 @@ async def apply_transition(
 
 async def _notify_applicant(session: AsyncSession, application: Application, kind: NotificationKind) -> None:
     assert application.reference is not None
+    assert application.applicant_details is not None
     applicant = await session.get_one(User, application.applicant_id)
     definition = await get_definition(session, application)
     messages = create_status_messages(kind, definition.name_ar, definition.name_en, application.reference)
-    await notify_user(session, applicant, kind, messages, application.id)
+    await notify_user(
+        session,
+        applicant,
+        kind,
+        messages,
+        application.id,
+        fallback_mobile=application.applicant_details.mobile,
+    )

@@ -7,8 +7,9 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
-from maydan.core.errors import ApiError, FieldError, FieldErrorCode, InvalidFieldsError
+from maydan.core.errors import ApiError, FieldError, FieldErrorCode, InvalidFieldsError, TooManyRequestsError
 from maydan.core.middleware import correlation_id_variable
 from maydan.core.schemas import Schema
 
@@ -22,7 +23,12 @@ _FIELD_ERROR_CODES = {
     "greater_than_equal": FieldErrorCode.OUT_OF_RANGE,
     "less_than_equal": FieldErrorCode.OUT_OF_RANGE,
 }
-_HTTP_ERROR_CODES = {404: "not_found", 405: "method_not_allowed", 413: "body_too_large"}
+_HTTP_ERROR_CODES = {
+    404: "not_found",
+    405: "method_not_allowed",
+    408: "request_timeout",
+    413: "body_too_large",
+}
 
 
 class ErrorResponse(Schema):
@@ -49,7 +55,10 @@ def _create_response(status_code: int, error: ApiError) -> JSONResponse:
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
-        return _create_response(error.status_code, error)
+        response = _create_response(error.status_code, error)
+        if isinstance(error, TooManyRequestsError):
+            response.headers["Retry-After"] = str(error.details["retryAfterSeconds"])
+        return response
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:
@@ -65,6 +74,11 @@ def register_error_handlers(app: FastAPI) -> None:
         response = _create_response(error.status_code, ApiError(code, error.detail))
         response.headers.update(error.headers or {})
         return response
+
+    @app.exception_handler(ClientDisconnect)
+    async def handle_disconnect(_request: Request, _error: ClientDisconnect) -> JSONResponse:
+        error = ApiError("bad_request", "client disconnected before the body was complete")
+        return _create_response(HTTPStatus.BAD_REQUEST, error)
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:

@@ -12,6 +12,7 @@ from typing import BinaryIO
 from fastapi import Request
 from starlette.datastructures import UploadFile
 
+from maydan.core.body_limits import allow_upload_body
 from maydan.core.errors import FieldErrorCode, InvalidFieldsError
 
 _MAX_FIELD_COUNT = 10
@@ -27,6 +28,7 @@ class Upload:
 @asynccontextmanager
 async def read_upload(request: Request) -> AsyncIterator[Upload]:
     """Spool the part named `file` to a temporary file, which is deleted on exit."""
+    allow_upload_body(request.scope)
     async with request.form(max_files=1, max_fields=_MAX_FIELD_COUNT) as form:
         file = form.get("file")
         if not isinstance(file, UploadFile):

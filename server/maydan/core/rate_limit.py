@@ -15,7 +15,10 @@ from maydan.core.errors import TooManyRequestsError
 
 
 class RateLimitCounter(Base):
+    """Unlogged, so that counting a request does not wait for the disk. A database crash resets the counts."""
+
     __tablename__ = "rate_limit_counters"
+    __table_args__ = ({"prefixes": ["UNLOGGED"]},)
 
     key: Mapped[str] = mapped_column(primary_key=True)
     hit_count: Mapped[int]
@@ -56,7 +59,7 @@ async def enforce_rate_limit(session: AsyncSession, rate_limit: RateLimit, subje
 
 
 async def delete_expired_counters(session: AsyncSession) -> None:
-    """Keys hold phone numbers and client addresses, which are not needed after their window."""
+    """Keys hold client addresses, which are not needed after their window."""
     expired_keys = (
         select(RateLimitCounter.key)
         .where(RateLimitCounter.expires_at <= get_now())

@@ -5,7 +5,7 @@ from enum import StrEnum
 
 _DIGIT_TRANSLATION = str.maketrans("٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹٫٬", "01234567890123456789.,")
 _DIRECTION_MARKS = re.compile("[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]")
-_CONTROL_CHARACTERS = re.compile("[\x00-\x08\x0b-\x1f\x7f]")
+_CONTROL_CHARACTERS = re.compile("[\x00-\x08\x0b-\x1f\x7f\ud800-\udfff]")
 _GROUPED_NUMBER = re.compile(r"[0-9]{1,3}(,[0-9]{3})+(\.[0-9]+)?")
 
 
@@ -15,7 +15,7 @@ class Language(StrEnum):
 
 
 def remove_control_characters(text: str) -> str:
-    """Remove control characters other than tab and newline. PostgreSQL cannot store NUL."""
+    """Keep tab and newline. PostgreSQL cannot store NUL or a lone surrogate, which is removed too."""
     return _CONTROL_CHARACTERS.sub("", text)
 
 

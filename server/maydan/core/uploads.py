@@ -1,7 +1,10 @@
 """Inspection of uploaded files. The type is detected from the content; declared values are ignored."""
 
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from io import SEEK_END, BytesIO
+from math import ceil
 from typing import BinaryIO, Literal
 
 import pillow_heif
@@ -13,8 +16,13 @@ from maydan.core.errors import UnprocessableError
 pillow_heif.register_heif_opener()
 
 MAX_IMAGE_PIXELS = 64_000_000
+MAX_STORED_SIDE_PIXELS = 4096
 _PDF_HEADER_SEARCH_BYTES = 1024
 _JPEG_QUALITY = 88
+
+# One file of each type is inspected at a time, which bounds memory and leaves the shared threads free.
+_pdf_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="pdf_inspection")
+_image_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image_inspection")
 
 MimeType = Literal["application/pdf", "image/jpeg", "image/png"]
 
@@ -26,18 +34,19 @@ class InspectedFile:
     size_bytes: int
 
 
-def inspect_file(source: BinaryIO, max_bytes: int) -> InspectedFile:
-    """Validate a PDF, or re-encode an image upright and without metadata. Blocks; run it on a thread."""
+async def inspect_file(source: BinaryIO, max_bytes: int) -> InspectedFile:
+    """Validate a PDF, or re-encode an image upright and without metadata."""
     size_bytes = source.seek(0, SEEK_END)
     if size_bytes == 0:
         raise UnprocessableError("file_empty", "file has 0 bytes")
     if size_bytes > max_bytes:
         raise UnprocessableError("file_too_large", f"file has {size_bytes} bytes; the limit is {max_bytes}")
     source.seek(0)
+    loop = asyncio.get_running_loop()
     if b"%PDF-" in source.read(_PDF_HEADER_SEARCH_BYTES):
-        _validate_pdf(source)
+        await loop.run_in_executor(_pdf_executor, _validate_pdf, source)
         return InspectedFile(source, "application/pdf", size_bytes)
-    return _reencode_image(source)
+    return await loop.run_in_executor(_image_executor, _reencode_image, source, max_bytes)
 
 
 def _validate_pdf(source: BinaryIO) -> None:
@@ -54,12 +63,16 @@ def _validate_pdf(source: BinaryIO) -> None:
 
 
 def decode_image(source: BinaryIO) -> Image.Image:
-    """Decode a JPEG, PNG or HEIC image and apply its EXIF orientation."""
+    """Decode a JPEG, PNG or HEIC image, upright and within `MAX_STORED_SIDE_PIXELS`."""
     pixel_error = UnprocessableError("image_too_large", f"image has more than {MAX_IMAGE_PIXELS} pixels")
     try:
         image = Image.open(source, formats=["JPEG", "PNG", "HEIF"])
         if image.width * image.height > MAX_IMAGE_PIXELS:
             raise pixel_error
+        # A JPEG is decoded at the reduced scale, so its full size is never in memory.
+        scale = ceil(max(image.size) / MAX_STORED_SIDE_PIXELS)
+        image.draft(None, (max(1, image.width // scale), max(1, image.height // scale)))
+        image.thumbnail((MAX_STORED_SIDE_PIXELS, MAX_STORED_SIDE_PIXELS), reducing_gap=None)
         ImageOps.exif_transpose(image, in_place=True)
     except UnidentifiedImageError as error:
         raise UnprocessableError("file_type_not_allowed", "file is not PDF, JPEG, PNG or HEIC") from error
@@ -70,12 +83,22 @@ def decode_image(source: BinaryIO) -> Image.Image:
     return image
 
 
-def _reencode_image(source: BinaryIO) -> InspectedFile:
+def _reencode_image(source: BinaryIO, max_bytes: int) -> InspectedFile:
+    """Re-encoding can enlarge a file, HEIC above all, so the image shrinks until it fits `max_bytes`."""
     image = decode_image(source)
     image.info = {key: image.info[key] for key in ("icc_profile", "transparency") if key in image.info}
+    while (inspected_file := _encode_image(image)).size_bytes > max_bytes:
+        max_side = max(image.size) * 3 // 4
+        image.thumbnail((max_side, max_side))
+        image.info.pop("icc_profile", None)
+    return inspected_file
+
+
+def _encode_image(image: Image.Image) -> InspectedFile:
     output = BytesIO()
     if image.format == "PNG":
         image.save(output, "PNG")
         return InspectedFile(output, "image/png", output.tell())
-    image.convert("RGB").save(output, "JPEG", quality=_JPEG_QUALITY)
+    # convert copies the pixels even when the mode is unchanged.
+    (image if image.mode == "RGB" else image.convert("RGB")).save(output, "JPEG", quality=_JPEG_QUALITY)
     return InspectedFile(output, "image/jpeg", output.tell())

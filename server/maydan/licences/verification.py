@@ -14,7 +14,8 @@ from maydan.licences.models import Licence
 from maydan.licences.validity import LicenceState, get_licence_state
 from maydan.licences.verify_codes import normalize_verify_code
 
-VERIFICATION_RATE_LIMIT = RateLimit("licence_verification", 30, timedelta(minutes=1))
+# A carrier places many users behind one address, and a code has too many bits to guess at this rate.
+VERIFICATION_RATE_LIMIT = RateLimit("licence_verification", 600, timedelta(minutes=1))
 _AGE_OF_MAJORITY = relativedelta(years=18)
 
 

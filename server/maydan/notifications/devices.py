@@ -9,12 +9,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from maydan.accounts.models import AuthSession
 from maydan.core.clock import get_now
+from maydan.core.errors import UnauthorizedError
 from maydan.notifications.models import Device
 from maydan.notifications.schemas import DeviceRequest
 
 
 async def register_device(session: AsyncSession, auth_session_id: UUID, request: DeviceRequest) -> None:
     """Replace the session's token. A token that another session holds moves to this one."""
+    # The lock orders this against a sign-out and against another registration of the session.
+    if await session.get(AuthSession, auth_session_id, with_for_update={"key_share": True}) is None:
+        raise UnauthorizedError("session_expired", f"auth_session_id={auth_session_id} is revoked")
     await session.execute(delete(Device).where(Device.auth_session_id == auth_session_id))
     columns = {"auth_session_id": auth_session_id, "platform": request.platform}
     await session.execute(

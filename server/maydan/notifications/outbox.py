@@ -62,6 +62,10 @@ async def deliver_message(session: AsyncSession, resources: Resources, message_i
     except DeliveryError as error:
         logger.warning("delivery of message_id=%s failed: %s", message.id, error)
         _schedule_retry(message, error)
+    except Exception as error:
+        # Without a backoff, such a row would stay at the head of every requeued batch.
+        logger.exception("delivery of message_id=%s failed unexpectedly", message.id)
+        _schedule_retry(message, DeliveryError(type(error).__name__, is_retryable=True))
     else:
         message.delivered_at = get_now()
         message.next_attempt_at = None

@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends
 
 from maydan.accounts.dependencies import AuthSessionId, CurrentUser, get_current_user
+from maydan.accounts.rate_limits import LIMIT_WRITES
 from maydan.core.dependencies import DatabaseSession
 from maydan.core.pagination import Page, PageParameters
 from maydan.notifications import devices, service
@@ -24,12 +25,14 @@ async def list_notifications(
     return await service.list_notifications(session, user, page_request)
 
 
-@router.post("/notifications/{notification_id}/read", status_code=HTTPStatus.NO_CONTENT)
+@router.post(
+    "/notifications/{notification_id}/read", status_code=HTTPStatus.NO_CONTENT, dependencies=[LIMIT_WRITES]
+)
 async def mark_notification_read(session: DatabaseSession, user: CurrentUser, notification_id: UUID) -> None:
     await service.mark_notification_read(session, user, notification_id)
 
 
-@router.post("/notifications/read", status_code=HTTPStatus.NO_CONTENT)
+@router.post("/notifications/read", status_code=HTTPStatus.NO_CONTENT, dependencies=[LIMIT_WRITES])
 async def mark_all_notifications_read(session: DatabaseSession, user: CurrentUser) -> None:
     await service.mark_all_notifications_read(session, user)
 
@@ -44,7 +47,7 @@ async def get_notification_preferences(user: CurrentUser) -> NotificationPrefere
     return NotificationPreferences.model_validate(user)
 
 
-@router.put("/me/notification-preferences")
+@router.put("/me/notification-preferences", dependencies=[LIMIT_WRITES])
 async def update_notification_preferences(
     user: CurrentUser, body: NotificationPreferences
 ) -> NotificationPreferences:
@@ -52,7 +55,9 @@ async def update_notification_preferences(
     return body
 
 
-@router.post("/devices", status_code=HTTPStatus.NO_CONTENT, dependencies=[Depends(get_current_user)])
+@router.post(
+    "/devices", status_code=HTTPStatus.NO_CONTENT, dependencies=[Depends(get_current_user), LIMIT_WRITES]
+)
 async def register_device(
     session: DatabaseSession, auth_session_id: AuthSessionId, body: DeviceRequest
 ) -> None:

@@ -26,11 +26,17 @@ async def notify_user(
     messages: dict[Language, Message],
     application_id: UUID,
     licence_id: UUID | None = None,
+    fallback_mobile: str = "",
 ) -> None:
-    """Write the inbox entry and its outbox rows in the caller's transaction."""
+    """Write the inbox entry and its outbox rows in the caller's transaction.
+
+    The SMS goes to `fallback_mobile` while the profile's number is unverified.
+    """
+    if user.deleted_at is not None:
+        return
     if kind is NotificationKind.LICENCE_EXPIRING and not user.expiry_reminders_enabled:
         return
-    recipients = await _list_recipients(session, user)
+    recipients = await _list_recipients(session, user, fallback_mobile)
     notification = Notification(
         user_id=user.id,
         application_id=application_id,
@@ -87,8 +93,13 @@ def update_preferences(user: User, preferences: NotificationPreferences) -> None
     user.expiry_reminders_enabled = preferences.expiry_reminders_enabled
 
 
-async def _list_recipients(session: AsyncSession, user: User) -> list[tuple[Channel, str]]:
-    recipients = [(Channel.SMS, user.mobile if user.mobile_verified else ""), (Channel.EMAIL, user.email)]
+async def _list_recipients(
+    session: AsyncSession, user: User, fallback_mobile: str
+) -> list[tuple[Channel, str]]:
+    recipients = [
+        (Channel.SMS, user.mobile if user.mobile_verified else fallback_mobile),
+        (Channel.EMAIL, user.email),
+    ]
     settings: Settings = session.info[SETTINGS_KEY]
     if settings.push_gateway is not None and user.push_enabled:
         recipients += [(Channel.PUSH, device.token) for device in await list_devices(session, user.id)]

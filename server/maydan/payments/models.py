@@ -29,6 +29,7 @@ class Payment(Entity):
         Index(
             "uq_payments_pending", "application_id", unique=True, postgresql_where=text("status = 'pending'")
         ),
+        Index("ix_payments_failed", "created_at", postgresql_where=text("status = 'failed'")),
         Index(
             "uq_payments_settled",
             "application_id",

@@ -6,6 +6,7 @@ from fastapi import APIRouter, Depends, Header, Request
 from fastapi.responses import HTMLResponse
 
 from maydan.accounts.dependencies import CurrentUser
+from maydan.accounts.rate_limits import LIMIT_PDFS, LIMIT_WRITES
 from maydan.core.dependencies import AppResources, DatabaseSession
 from maydan.core.downloads import PdfResponse, get_download_headers
 from maydan.core.signatures import SIGNATURE_HEADER
@@ -24,7 +25,7 @@ async def get_gateway(resources: AppResources) -> PaymentGateway:
 Gateway = Annotated[PaymentGateway, Depends(get_gateway)]
 
 
-@router.post("/applications/{application_id}/payments")
+@router.post("/applications/{application_id}/payments", dependencies=[LIMIT_WRITES])
 async def start_checkout(
     session: DatabaseSession,
     resources: AppResources,
@@ -42,14 +43,14 @@ async def list_payments(
     return await service.list_payments(session, user, application_id)
 
 
-@router.post("/payments/{payment_id}/refresh")
+@router.post("/payments/{payment_id}/refresh", dependencies=[LIMIT_WRITES])
 async def refresh_payment(
     session: DatabaseSession, gateway: Gateway, user: CurrentUser, payment_id: UUID
 ) -> PaymentResponse:
     return await service.refresh_payment(session, gateway, user, payment_id)
 
 
-@router.get("/payments/{payment_id}/receipt", response_class=PdfResponse)
+@router.get("/payments/{payment_id}/receipt", response_class=PdfResponse, dependencies=[LIMIT_PDFS])
 async def get_receipt_pdf(session: DatabaseSession, user: CurrentUser, payment_id: UUID) -> PdfResponse:
     file_name, content = await receipt.get_receipt_pdf(session, user, payment_id)
     return PdfResponse(content, headers=get_download_headers(file_name))

@@ -4,7 +4,7 @@ import logging
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select, true
+from sqlalchemy import and_, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from maydan.applications.models import Application, ApplicationStatus
@@ -21,6 +21,7 @@ logger = logging.getLogger(__name__)
 
 RECONCILE_PAYMENT_TASK = "payments.reconcile_payment"
 UNREGISTERED_PAYMENT_LIFETIME = timedelta(hours=1)
+LATE_SUCCESS_WINDOW = timedelta(hours=1)
 
 
 async def apply_report(session: AsyncSession, report: PaymentReport) -> None:
@@ -64,9 +65,14 @@ async def reconcile_payment(session: AsyncSession, gateway: PaymentGateway, paym
 
 
 async def enqueue_pending_payments(session: AsyncSession) -> None:
-    """Queue a status query for each pending payment, so that a lost callback still ends in a licence."""
+    """Queue a status query for each payment that may yet succeed, so that a lost callback still issues."""
+    may_succeed_late = and_(
+        Payment.status == PaymentStatus.FAILED,
+        Payment.refund_reason.is_(None),
+        Payment.created_at > get_now() - LATE_SUCCESS_WINDOW,
+    )
     for payment_id in await session.scalars(
-        select(Payment.id).where(Payment.status == PaymentStatus.PENDING)
+        select(Payment.id).where(or_(Payment.status == PaymentStatus.PENDING, may_succeed_late))
     ):
         enqueue_after_commit(session, RECONCILE_PAYMENT_TASK, payment_id)
 

@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from maydan.accounts.dependencies import CurrentReviewer
+from maydan.accounts.rate_limits import LIMIT_WRITES
 from maydan.applications.schemas import VersionRequest
 from maydan.core.dependencies import DatabaseSession
 from maydan.core.pagination import Page, PageParameters
@@ -48,35 +49,35 @@ async def get_review(
     return await service.get_review(session, reviewer, application_id)
 
 
-@router.post("/applications/{application_id}/open")
+@router.post("/applications/{application_id}/open", dependencies=[LIMIT_WRITES])
 async def open_application(
     session: DatabaseSession, reviewer: CurrentReviewer, application_id: UUID
 ) -> ReviewResponse:
     return await service.open_application(session, reviewer, application_id)
 
 
-@router.post("/applications/{application_id}/reassign")
+@router.post("/applications/{application_id}/reassign", dependencies=[LIMIT_WRITES])
 async def reassign_application(
     session: DatabaseSession, reviewer: CurrentReviewer, application_id: UUID, body: VersionRequest
 ) -> ReviewResponse:
     return await service.reassign_application(session, reviewer, application_id, body.version)
 
 
-@router.post("/applications/{application_id}/approve")
+@router.post("/applications/{application_id}/approve", dependencies=[LIMIT_WRITES])
 async def approve_application(
     session: DatabaseSession, reviewer: CurrentReviewer, application_id: UUID, body: ApprovalRequest
 ) -> DecisionResponse:
     return await decisions.approve_application(session, reviewer, application_id, body)
 
 
-@router.post("/applications/{application_id}/return")
+@router.post("/applications/{application_id}/return", dependencies=[LIMIT_WRITES])
 async def return_application(
     session: DatabaseSession, reviewer: CurrentReviewer, application_id: UUID, body: ReturnRequest
 ) -> DecisionResponse:
     return await decisions.return_application(session, reviewer, application_id, body)
 
 
-@router.post("/applications/{application_id}/reject")
+@router.post("/applications/{application_id}/reject", dependencies=[LIMIT_WRITES])
 async def reject_application(
     session: DatabaseSession, reviewer: CurrentReviewer, application_id: UUID, body: DecisionRequest
 ) -> DecisionResponse:

@@ -75,11 +75,13 @@ async def get_review(session: AsyncSession, reviewer: User, application_id: UUID
 
 
 async def open_application(session: AsyncSession, reviewer: User, application_id: UUID) -> ReviewResponse:
-    """Assign a Submitted application to `reviewer`. In any other status, only return it."""
+    """Assign an application that is Submitted, or whose reviewer was removed. Only return any other."""
     application = await get_application(session, application_id, is_reviewable_by(reviewer), lock=True)
     if application.status is ApplicationStatus.SUBMITTED:
         application.reviewer_id = reviewer.id
         await apply_transition(session, application, Action.OPEN, reviewer.id)
+    elif application.status is ApplicationStatus.UNDER_REVIEW and application.reviewer_id is None:
+        await _assign_reviewer(session, application, reviewer)
     return await describe_review(session, reviewer, application)
 
 
@@ -95,6 +97,12 @@ async def reassign_application(
         )
     if application.reviewer_id != reviewer.id:
         require_version(application, version)
+        await _assign_reviewer(session, application, reviewer)
+    return await describe_review(session, reviewer, application)
+
+
+async def _assign_reviewer(session: AsyncSession, application: Application, reviewer: User) -> None:
+    if application.reviewer_id is not None:
         session.add(
             Reassignment(
                 application_id=application.id,
@@ -102,12 +110,11 @@ async def reassign_application(
                 to_reviewer_id=reviewer.id,
             )
         )
-        application.reviewer_id = reviewer.id
-        increment_version(application)
-        await publish_application_change(
-            session, application.id, application.applicant_id, application.department_id
-        )
-    return await describe_review(session, reviewer, application)
+    application.reviewer_id = reviewer.id
+    increment_version(application)
+    await publish_application_change(
+        session, application.id, application.applicant_id, application.department_id
+    )
 
 
 async def _describe_resubmission(

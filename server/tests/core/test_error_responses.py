@@ -1,13 +1,19 @@
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from maydan.applications.models import Submission
 from tests.support import get_error, get_field_errors
 
 
 async def test_failed_commit_is_never_answered_with_success(factory, applicant, monkeypatch):
     draft = await factory.create_application(applicant)
 
-    async def fail_commit(_session):
-        raise ConnectionError("connection lost during COMMIT")
+    commit = AsyncSession.commit
+
+    async def fail_commit(session):
+        if await session.scalar(select(Submission.id)):
+            raise ConnectionError("connection lost during COMMIT")
+        await commit(session)
 
     monkeypatch.setattr(AsyncSession, "commit", fail_commit)
     response = await applicant.post(f"/applications/{draft['id']}/submit", json={"version": draft["version"]})
