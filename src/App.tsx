@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { ApiClientContext } from './api/ApiClient';
+import { ErrorBoundary, RecoveryView } from './components/ErrorBoundary';
 import { ToastHost } from './components/toast';
 import { DraftsProvider } from './drafts/DraftsProvider';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -18,21 +19,23 @@ import { COLOR_SCHEMES, ColorSchemeContext } from './theme';
 
 export function App({ adapters }: { adapters: Adapters }): ReactElement {
   const [services, setServices] = useState<AppServices | null>(null);
+  const [hasStartFailed, setHasStartFailed] = useState(false);
 
   useEffect(() => {
-    void startApp(adapters).then(setServices);
-  }, [adapters]);
+    if (!hasStartFailed) {
+      startApp(adapters).then(setServices, () => setHasStartFailed(true));
+    }
+  }, [adapters, hasStartFailed]);
 
   return (
     <GestureHandlerRootView style={styles.root}>
+      {hasStartFailed && <RecoveryView onRecover={() => setHasStartFailed(false)} />}
       {services && (
         <AdaptersContext value={adapters}>
           <StoreProvider store={services.store}>
             <QueryClientProvider client={services.queryClient}>
               <ApiClientContext value={services.api}>
-                <DraftsProvider>
-                  <ThemedApp />
-                </DraftsProvider>
+                <ThemedApp />
               </ApiClientContext>
             </QueryClientProvider>
           </StoreProvider>
@@ -52,7 +55,11 @@ function ThemedApp(): ReactElement {
       <SafeAreaProvider>
         <KeyboardProvider>
           <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
-          <RootNavigator />
+          <ErrorBoundary>
+            <DraftsProvider>
+              <RootNavigator />
+            </DraftsProvider>
+          </ErrorBoundary>
           <ToastHost />
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { ApiClient } from './api/ApiClient';
 import { createQueryClient } from './api/queryClient';
 import { initializeI18n, isRightToLeft } from './i18n';
+import { getDeviceLanguage } from './i18n/languages';
 import type { Adapters } from './platform/adapters';
 import { expireSession, setUser } from './store/session';
 import { type AppStore, createStore, saveState } from './store/store';
@@ -15,6 +16,8 @@ export interface AppServices {
 
 /** Restores everything that the first screen needs from the device. It makes no network request. */
 export async function startApp(adapters: Adapters): Promise<AppServices> {
+  // The recovery screen needs a language even if reading the settings fails.
+  await initializeI18n(getDeviceLanguage());
   const [store, queryClient] = await Promise.all([
     createStore(adapters.keyValueStorage),
     createQueryClient(adapters),

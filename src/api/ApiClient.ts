@@ -2,6 +2,7 @@ import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 import debounce from 'lodash/debounce';
 
 import { ApiError } from './ApiError';
+import { ConnectionMonitor } from './ConnectionMonitor';
 import { createHttpClient, REQUEST_TIMEOUT_MS } from './httpClient';
 import type { paths } from './schema';
 import { TokenManager } from './TokenManager';
@@ -47,12 +48,14 @@ export interface UploadOptions {
 export class ApiClient {
   readonly tokenManager: TokenManager;
   private readonly httpClient: AxiosInstance;
+  private readonly connectionMonitor: ConnectionMonitor;
 
   constructor(
-    private readonly adapters: Pick<Adapters, 'apiUrl' | 'tokenStorage' | 'fileTransfer'>,
+    private readonly adapters: Pick<Adapters, 'apiUrl' | 'tokenStorage' | 'fileTransfer' | 'connectivity'>,
     onSessionExpired: () => void,
   ) {
     this.httpClient = createHttpClient(adapters.apiUrl);
+    this.connectionMonitor = new ConnectionMonitor(this.httpClient, adapters.connectivity);
     this.tokenManager = new TokenManager(this.httpClient, adapters.tokenStorage, onSessionExpired);
   }
 
@@ -95,7 +98,7 @@ export class ApiClient {
 
   /** Stores the response of `url`, a path that the API returned, at `storagePath`. */
   downloadFile(url: string, storagePath: string): Promise<void> {
-    return this.tokenManager.runAuthorized(async accessToken => {
+    return this.runMonitored(async accessToken => {
       const status = await this.adapters.fileTransfer
         .downloadFile(this.adapters.apiUrl + url, getAuthorizationHeaders(accessToken), storagePath)
         .catch(() => null);
@@ -105,8 +108,15 @@ export class ApiClient {
     });
   }
 
+  private runMonitored<Result>(sendRequest: (accessToken?: string) => Promise<Result>): Promise<Result> {
+    return this.tokenManager.runAuthorized(sendRequest).catch(error => {
+      this.connectionMonitor.reportFailure(error);
+      throw error;
+    });
+  }
+
   private sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
-    return this.tokenManager.runAuthorized(async accessToken => {
+    return this.runMonitored(async accessToken => {
       const headers = { ...config.headers, ...getAuthorizationHeaders(accessToken) };
       return (await this.httpClient.request<Body>({ ...config, headers })).data;
     });

@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { AppState } from 'react-native';
 
@@ -12,8 +12,7 @@ const STALE_TIME_MS = 10_000;
 const MAX_RETRY_COUNT = 1;
 
 /** Resolves once the persisted cache is restored, so that the first render already has it. */
-export async function createQueryClient({ connectivity, keyValueStorage }: Adapters): Promise<QueryClient> {
-  onlineManager.setEventListener(connectivity.subscribe);
+export async function createQueryClient({ keyValueStorage }: Adapters): Promise<QueryClient> {
   focusManager.setEventListener(setFocused => {
     const subscription = AppState.addEventListener('change', state => setFocused(state === 'active'));
     return () => subscription.remove();

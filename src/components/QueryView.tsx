@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Skeleton, type SkeletonShape } from './Skeleton';
 import { StateView } from './StateView';
-import { ApiError, hasErrorCode } from '../api/ApiError';
+import { ApiError, isUnreachableError } from '../api/ApiError';
 import { describeError } from '../i18n/errors';
 
 /** The part of a query result that views read. */
@@ -40,7 +40,7 @@ export function QueryPlaceholder({
 
 export function ErrorView({ error, onRetry }: { error: unknown; onRetry(): unknown }): ReactElement {
   const { t } = useTranslation();
-  const isNetworkError = hasErrorCode(error, 'network_error');
+  const isNetworkError = isUnreachableError(error);
   return (
     <StateView
       icon={isNetworkError ? 'cloud-offline-outline' : 'alert-circle-outline'}

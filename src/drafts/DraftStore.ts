@@ -1,4 +1,4 @@
-import type { Draft } from './draft';
+import { type Draft, parseDraft } from './draft';
 import { ObservableMap } from './ObservableMap';
 import { SerialQueue } from './SerialQueue';
 import type { FileStorage } from '../platform/adapters';
@@ -23,8 +23,9 @@ export class DraftStore {
   async loadDrafts(): Promise<void> {
     for (const draftId of await this.fileStorage.listDirectory(this.directory)) {
       const text = await this.fileStorage.readText(this.getFilePath(draftId, DRAFT_FILE_NAME));
-      if (text !== null) {
-        this.drafts.set(draftId, JSON.parse(text));
+      const draft = text === null ? null : parseDraft(text);
+      if (draft) {
+        this.drafts.set(draftId, draft);
       }
     }
   }

@@ -81,7 +81,10 @@ export class DraftSynchronizer {
       }));
       this.onApplicationChange(application);
     } catch (error) {
-      if (!isTransientError(error)) {
+      if (hasErrorCode(error, 'invalid_status')) {
+        // Another device has submitted or withdrawn the application, so it has no working copy any more.
+        await this.store.removeDraft(draftId);
+      } else if (!isTransientError(error)) {
         await this.store.updateDraft(draftId, () => ({ unconfirmedValues: null }));
       }
       throw error;

@@ -1,4 +1,4 @@
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { focusManager, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { createContext, type PropsWithChildren, type ReactElement, useContext, useEffect } from 'react';
 
 import { createDraftServices, type DraftServices, sendUnsentChanges } from './draftServices';
@@ -9,7 +9,7 @@ import { useUser } from '../store/hooks';
 
 const DraftServicesContext = createContext<DraftServices | null>(null);
 
-/** Loads the signed-in user's drafts, and sends their unsent changes whenever the app is online. */
+/** Loads the signed-in user's drafts, and sends their unsent changes on reconnection and in the foreground. */
 export function DraftsProvider({ children }: PropsWithChildren): ReactElement {
   const api = useApiClient();
   const queryClient = useQueryClient();
@@ -28,9 +28,11 @@ export function DraftsProvider({ children }: PropsWithChildren): ReactElement {
   });
 
   useEffect(() => {
-    if (services && isOnline) {
-      void sendUnsentChanges(services);
+    if (!services || !isOnline) {
+      return undefined;
     }
+    void sendUnsentChanges(services);
+    return focusManager.subscribe(isFocused => isFocused && sendUnsentChanges(services));
   }, [services, isOnline]);
 
   return <DraftServicesContext value={services}>{children}</DraftServicesContext>;

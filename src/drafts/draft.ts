@@ -16,6 +16,8 @@ export interface Draft {
   formatVersion: typeof DRAFT_FORMAT_VERSION;
   id: string;
   serviceId: string;
+  /** The application is Returned, not in Draft. */
+  isResubmission: boolean;
   values: FormValues;
   /** The server's version that `values` builds on; null until the server has the application. */
   baseVersion: number | null;
@@ -32,6 +34,7 @@ export function createDraft(id: string, serviceId: string, values: FormValues): 
     formatVersion: DRAFT_FORMAT_VERSION,
     id,
     serviceId,
+    isResubmission: false,
     values,
     baseVersion: null,
     hasUnsentValues: false,
@@ -45,6 +48,7 @@ export function createDraft(id: string, serviceId: string, values: FormValues): 
 export function copyApplication(application: Application, attachments: Draft['attachments'] = {}): Draft {
   return {
     ...createDraft(application.id, application.serviceId, application.values),
+    isResubmission: application.status === 'returned',
     baseVersion: application.version,
     attachments,
     savedAt: application.updatedAt,
@@ -57,4 +61,14 @@ export function hasUnsentChanges(draft: Draft): boolean {
 
 export function isEditable(application: Pick<Application, 'status'>): boolean {
   return application.status === 'draft' || application.status === 'returned';
+}
+
+/** Returns null for a damaged file or a later release's format. The caller leaves such a file in place. */
+export function parseDraft(text: string): Draft | null {
+  try {
+    const draft: Draft = JSON.parse(text);
+    return draft.formatVersion === DRAFT_FORMAT_VERSION ? draft : null;
+  } catch {
+    return null;
+  }
 }

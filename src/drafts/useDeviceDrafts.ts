@@ -13,7 +13,7 @@ export interface DraftSummary {
   updatedAt: string;
 }
 
-/** The drafts that exist only on this device, which the server's lists cannot include. */
+/** The drafts with changes that only this device has, which the server's lists cannot show. */
 export function useDeviceDrafts(): DraftSummary[] {
   const drafts = useOptionalDraftServices()?.store.drafts;
   const services = useCatalogueQuery().data?.services;
@@ -29,7 +29,7 @@ export function useDeviceDrafts(): DraftSummary[] {
     () =>
       Object.values(entries ?? {}).flatMap(draft => {
         const service = services?.find(({ id }) => id === draft.serviceId);
-        if (!service || draft.baseVersion !== null || !hasUnsentChanges(draft)) {
+        if (!service || draft.isResubmission || !hasUnsentChanges(draft)) {
           return [];
         }
         return {

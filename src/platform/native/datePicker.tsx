@@ -1,36 +1,55 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { type ReactElement, useMemo } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 import { LOCALES } from '../../i18n/languages';
 import type { DatePickerAdapter, DatePickerProps } from '../adapters';
 
-/** Works in UTC, so that the phone's time zone cannot move the picked day. */
-function NativeDatePicker({
-  value,
-  label,
-  language,
-  colorScheme,
-  onChange,
-  onDismiss,
-}: DatePickerProps): ReactElement {
-  const date = useMemo(() => new Date(`${value}T12:00:00Z`), [value]);
+// Both pickers work in UTC, so that the phone's time zone cannot move the picked day.
+const PICKER_OPTIONS = { mode: 'date', timeZoneName: 'UTC' } as const;
+
+function parseCalendarDate(calendarDate: string): Date {
+  return new Date(`${calendarDate}T12:00:00Z`);
+}
+
+function formatCalendarDate(date: Date): string {
+  return date.toISOString().slice(0, 10);
+}
+
+function InlineCalendar({ value, label, language, colorScheme, onChange }: DatePickerProps): ReactElement {
   return (
     <DateTimePicker
-      value={date}
-      mode="date"
-      timeZoneName="UTC"
-      display={Platform.OS === 'ios' ? 'inline' : 'default'}
+      {...PICKER_OPTIONS}
+      value={parseCalendarDate(value)}
+      display="inline"
       locale={LOCALES[language]}
       themeVariant={colorScheme}
       accessibilityLabel={label}
-      onValueChange={(_event, pickedDate) => onChange(pickedDate.toISOString().slice(0, 10))}
-      onDismiss={onDismiss}
+      onValueChange={(_event, date) => onChange(formatCalendarDate(date))}
     />
   );
 }
 
-export const datePicker: DatePickerAdapter = {
-  presentation: Platform.OS === 'ios' ? 'inline' : 'dialog',
-  Component: NativeDatePicker,
-};
+/** Opens the dialog once. The library's component reopens it on each render, which resets the selection. */
+function CalendarDialog({ value, onChange, onDismiss }: DatePickerProps): null {
+  const reportDate = useEffectEvent((date: Date) => onChange(formatCalendarDate(date)));
+  const reportDismissal = useEffectEvent(onDismiss);
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      ...PICKER_OPTIONS,
+      value: parseCalendarDate(value),
+      onValueChange: (_event, date) => reportDate(date),
+      onDismiss: () => reportDismissal(),
+      onError: () => reportDismissal(),
+    });
+    return () => {
+      void DateTimePickerAndroid.dismiss(PICKER_OPTIONS.mode);
+    };
+  }, [value]);
+  return null;
+}
+
+export const datePicker: DatePickerAdapter =
+  Platform.OS === 'ios'
+    ? { presentation: 'inline', Component: InlineCalendar }
+    : { presentation: 'dialog', Component: CalendarDialog };

@@ -14,7 +14,7 @@ const REDIRECT_URL = 'qa.maydan.app:/oauth2redirect';
 
 // AppAuth has no code for cancellation: iOS reports its error -3, Android a fixed description.
 const CANCELLATION_PATTERN =
-  /error -3\b|User cancelled flow|Data intent is null|user_cancelled_authorize|access_denied/;
+  /appauth\.general\D+-3\b|User cancelled flow|Data intent is null|user_cancelled_authorize|access_denied/;
 
 export function createSignIn(settings: SignInSettings): SignInAdapter {
   const providers = {
