@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 
 import { createFakeAdapters } from '../dev/testing/fakeAdapters';
 import { FakeApi } from '../dev/testing/FakeApi';
@@ -43,7 +43,7 @@ it('prints an opened licence after a cold start without a network', async () => 
   await openLicence();
   await advanceTime(2000);
   api.isReachable = false;
-  adapters.connectivity.setConnected(false);
+  act(() => adapters.connectivity.setConnected(false));
   adapters.fileTransfer.downloadFile.mockRejectedValue(new Error('offline'));
   await restartApp(adapters);
   await openLicence();

@@ -7,12 +7,19 @@ import { en } from './en';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 const ARABIC_PLURAL_FORMS = ['zero', 'one', 'two', 'few', 'many', 'other'];
-// Answered to other programs, to the operator, or never shown.
+// The CLI, a gateway, a probe, the Apple relay or the WebSocket receives these, never a screen.
 const UNTRANSLATED_ERROR_CODES = [
+  'already_revoked',
   'already_staff',
+  'authorization_denied',
+  'authorization_expired',
   'invalid_callback',
+  'invalid_grant',
   'invalid_invitation',
   'invalid_signature',
+  'invalid_state',
+  'not_ready',
+  'role_changed',
 ];
 
 function flattenTexts(node, prefix = '') {
