@@ -1,10 +1,12 @@
 import { calendar } from './calendar';
 import { filePicker, fileStorage, fileTransfer } from './files';
+import { links, pushGateway } from './notifications';
 import { printing, sharing } from './pdf';
 import { createSignIn } from './signIn';
 import { showSystemDialog } from './systemDialog';
 import { BrowserDatePicker, BrowserPdfView, BrowserWebView } from './views';
 import type { Adapters } from '../../src/platform/adapters';
+import { webSocket } from '../../src/platform/native/webSocket';
 
 const apiUrl = `${location.origin}/api`;
 
@@ -48,6 +50,9 @@ export const browserAdapters: Adapters = {
   printing,
   sharing,
   calendar,
+  links,
+  pushGateway,
+  webSocket,
   layoutDirection: {
     applyDirection(isRightToLeft) {
       const direction = isRightToLeft ? 'rtl' : 'ltr';

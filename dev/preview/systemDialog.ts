@@ -1,6 +1,8 @@
 interface SystemDialog {
   close(): void;
   closed: Promise<void>;
+  /** Adds a button, and resolves to whether it closed the dialog. */
+  confirm(buttonLabel: string): Promise<boolean>;
 }
 
 /** Stands in for an interface that the phone's operating system draws above the app. */
@@ -22,5 +24,15 @@ export function showSystemDialog(label: string, ...content: (Node | string)[]): 
   const closed = new Promise(resolve => dialog.addEventListener('close', resolve)).then(() =>
     dialog.remove(),
   );
-  return { close: () => dialog.close(), closed };
+  async function confirm(textContent: string): Promise<boolean> {
+    closeButton.before(
+      Object.assign(document.createElement('button'), {
+        textContent,
+        onclick: () => dialog.close('confirmed'),
+      }),
+    );
+    await closed;
+    return dialog.returnValue === 'confirmed';
+  }
+  return { close: () => dialog.close(), closed, confirm };
 }

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { FakeWebSocket } from './FakeWebSocket';
 import type { TokenPair } from '../../src/api/types';
 import type {
   Adapters,
@@ -8,6 +9,7 @@ import type {
   KeyValueStorage,
   TokenStorage,
 } from '../../src/platform/adapters';
+import { FakePushGateway } from '../fakes/FakePushGateway';
 
 export const API_URL = 'https://api.test';
 
@@ -91,6 +93,8 @@ function createKeyValueStorage(): KeyValueStorage {
 export interface FakeAdapters extends Adapters {
   connectivity: FakeConnectivity;
   fileStorage: FakeFileStorage;
+  pushGateway: FakePushGateway;
+  webSocket: FakeWebSocket;
 }
 
 /** One phone. Its storage outlives a render, so a second render with the same adapters is a cold start. */
@@ -125,6 +129,9 @@ export function createFakeAdapters(): FakeAdapters {
     printing: { printPdf: jest.fn() },
     sharing: { sharePdf: jest.fn(), shareText: jest.fn() },
     calendar: { addEvent: jest.fn(async () => 'saved' as const) },
+    links: { openUrl: jest.fn(async () => undefined), onOpen: jest.fn(() => jest.fn()) },
+    pushGateway: new FakePushGateway(),
+    webSocket: new FakeWebSocket(),
     layoutDirection: { applyDirection: jest.fn() },
     screenReader: { focusView: jest.fn() },
     datePicker: { presentation: 'dialog', Component: () => <View /> },

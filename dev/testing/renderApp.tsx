@@ -14,13 +14,14 @@ export async function storeSession(
   language: Language = 'en',
 ): Promise<void> {
   const store = await createStore(adapters.keyValueStorage);
-  store.dispatch(updateSettings({ language }));
+  store.dispatch(updateSettings({ language, firstLaunchStep: null, isPushPromptPending: false }));
   store.dispatch(setUser(user));
   await adapters.tokenStorage.writeTokens({ accessToken: 'access-token', refreshToken: 'refresh-token' });
 }
 
-/** Starts the whole app, and waits for its first screen. */
+/** Starts the whole app after its first launch, and waits for its first screen. */
 export async function renderApp(adapters: Adapters): Promise<void> {
+  (await createStore(adapters.keyValueStorage)).dispatch(updateSettings({ firstLaunchStep: null }));
   render(<App adapters={adapters} />);
   await screen.findAllByRole('tab');
 }

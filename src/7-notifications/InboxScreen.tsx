@@ -3,15 +3,25 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { type InboxEntry, useMarkReadMutation, useNotificationsQuery } from '../api/notifications';
+import { getNotificationLink, getPushData } from './pushData';
+import { useOpenDeepLink } from './useOpenDeepLink';
+import {
+  type InboxEntry,
+  useMarkAllReadMutation,
+  useMarkReadMutation,
+  useNotificationsQuery,
+  useUnreadCount,
+} from '../api/notifications';
+import { useIsOnline } from '../api/useIsOnline';
+import { LinkButton } from '../components/Button';
 import { Card } from '../components/Card';
 import { type IconName, IconTile } from '../components/Icon';
 import { List } from '../components/List';
 import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
+import { showErrorToast } from '../components/toast';
 import { localize } from '../i18n';
 import { formatTimestamp } from '../i18n/dates';
-import type { ScreenProps } from '../navigation/routes';
 import { PILL_RADIUS, SPACING, type Tone, useColors } from '../theme';
 
 const KIND_ICONS: Record<InboxEntry['kind'], { name: IconName; tone: Tone }> = {
@@ -24,22 +34,38 @@ const KIND_ICONS: Record<InboxEntry['kind'], { name: IconName; tone: Tone }> = {
   licenceRevoked: { name: 'ban-outline', tone: 'error' },
 };
 
-export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactElement {
+export function InboxScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useNotificationsQuery();
+  const unreadCount = useUnreadCount();
+  const isOnline = useIsOnline();
   const markRead = useMarkReadMutation();
+  const markAllRead = useMarkAllReadMutation();
+  const openDeepLink = useOpenDeepLink();
 
-  function openEntry({ id, read, applicationId }: InboxEntry): void {
-    if (!read) {
-      markRead.mutate(id);
+  function openEntry(entry: InboxEntry): void {
+    if (!entry.read) {
+      markRead.mutate(entry.id);
     }
-    if (applicationId) {
-      navigation.navigate('RequestDetail', { applicationId });
-    }
+    openDeepLink(getNotificationLink(getPushData(entry)));
   }
 
   return (
-    <Screen title={t('notifications.title')} query={query} isScrollable={false}>
+    <Screen
+      title={t('notifications.title')}
+      query={query}
+      isScrollable={false}
+      trailing={
+        unreadCount > 0 && (
+          <LinkButton
+            label={t('notifications.markAllRead')}
+            isDisabled={!isOnline || markAllRead.isPending}
+            onPress={() => markAllRead.mutate(undefined, { onError: showErrorToast })}
+            style={styles.headerLink}
+          />
+        )
+      }
+    >
       <List
         query={query}
         items={query.data}
@@ -82,6 +108,7 @@ function InboxCard({ entry, onPress }: { entry: InboxEntry; onPress(): void }): 
 }
 
 const styles = StyleSheet.create({
+  headerLink: { paddingHorizontal: SPACING.md },
   card: { flexDirection: 'row', gap: SPACING.md },
   texts: { flex: 1, gap: 2 },
   dot: { width: 10, height: 10, marginTop: SPACING.sm, borderRadius: PILL_RADIUS },

@@ -1,63 +1,88 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { SignOutSheet } from './SignOutSheet';
+import { AccountActions } from './AccountActions';
+import { NotificationSettings } from './NotificationSettings';
+import { version } from '../../package.json';
 import { useChangeLanguage } from '../0-account/useChangeLanguage';
-import type { Language, User } from '../api/types';
-import { Button } from '../components/Button';
-import { CardList } from '../components/Card';
+import type { User } from '../api/types';
+import { Card, CardList } from '../components/Card';
 import { Hint } from '../components/Notice';
-import { ChoiceRow, Row } from '../components/Row';
+import { Row } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { Section } from '../components/Section';
-import { LANGUAGE_NAMES } from '../i18n/languages';
-import type { AppNavigation } from '../navigation/routes';
+import { SegmentedControl } from '../components/SegmentedControl';
+import { Text } from '../components/Text';
+import { LANGUAGE_OPTIONS } from '../i18n/languageOptions';
+import type { AppNavigation, ScreenProps } from '../navigation/routes';
 import { useAppDispatch, useAppSelector, useUser } from '../store/hooks';
 import { type ThemePreference, updateSettings } from '../store/settings';
+import { SPACING } from '../theme';
 
-const LANGUAGES: Language[] = ['ar', 'en'];
 const THEMES: ThemePreference[] = ['dark', 'light', 'system'];
 
-export function SettingsScreen(): ReactElement {
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
   const user = useUser();
-  const settings = useAppSelector(state => state.settings);
-  const dispatch = useAppDispatch();
-  const changeLanguage = useChangeLanguage();
 
   return (
     <Screen title={t('settings.title')}>
       <CardList>
         <AccountRow user={user} />
       </CardList>
-      <Section title={t('settings.language')}>
-        <CardList role="radiogroup" aria-label={t('settings.language')}>
-          {LANGUAGES.map(language => (
-            <ChoiceRow
-              key={language}
-              label={LANGUAGE_NAMES[language]}
-              isSelected={language === settings.language}
-              onPress={() => changeLanguage(language)}
-            />
-          ))}
-        </CardList>
-        <Hint text={t('settings.languageHint')} />
-      </Section>
-      <Section title={t('settings.theme')}>
-        <CardList role="radiogroup" aria-label={t('settings.theme')}>
-          {THEMES.map(theme => (
-            <ChoiceRow
-              key={theme}
-              label={t(`settings.themes.${theme}`)}
-              isSelected={theme === settings.theme}
-              onPress={() => dispatch(updateSettings({ theme }))}
-            />
-          ))}
+      <DisplaySettings />
+      {user?.role === 'applicant' && <NotificationSettings />}
+      <Section title={t('settings.about')}>
+        <CardList>
+          <Row
+            icon="business-outline"
+            title={t('settings.ministry')}
+            onPress={() => navigation.navigate('Ministry')}
+          />
+          <Row
+            icon="shield-checkmark-outline"
+            title={t('settings.privacyNotice')}
+            onPress={() => navigation.navigate('PrivacyNotice')}
+          />
         </CardList>
       </Section>
-      {user && <SignOutButton userId={user.id} />}
+      {user && <AccountActions userId={user.id} />}
+      <Text variant="caption" color="textSecondary" isCentered>
+        {t('settings.version', { version })}
+      </Text>
     </Screen>
+  );
+}
+
+function DisplaySettings(): ReactElement {
+  const { t } = useTranslation();
+  const settings = useAppSelector(state => state.settings);
+  const dispatch = useAppDispatch();
+  const changeLanguage = useChangeLanguage();
+  return (
+    <Section title={t('settings.display')}>
+      <Card style={styles.card}>
+        <Text variant="label">{t('settings.language')}</Text>
+        <SegmentedControl
+          label={t('settings.language')}
+          options={LANGUAGE_OPTIONS}
+          selectedKey={settings.language}
+          onSelect={changeLanguage}
+        />
+        <Hint text={t('settings.languageHint')} />
+        <Text variant="label" style={styles.secondLabel}>
+          {t('settings.theme')}
+        </Text>
+        <SegmentedControl
+          label={t('settings.theme')}
+          options={THEMES.map(theme => ({ key: theme, label: t(`settings.themes.${theme}`) }))}
+          selectedKey={settings.theme}
+          onSelect={theme => dispatch(updateSettings({ theme }))}
+        />
+      </Card>
+    </Section>
   );
 }
 
@@ -87,18 +112,7 @@ function AccountRow({ user }: { user: User | null }): ReactElement {
   );
 }
 
-function SignOutButton({ userId }: { userId: string }): ReactElement {
-  const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  return (
-    <>
-      <Button
-        label={t('settings.signOut')}
-        icon="log-out-outline"
-        variant="neutral"
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && <SignOutSheet userId={userId} onClose={() => setIsConfirming(false)} />}
-    </>
-  );
-}
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm },
+  secondLabel: { marginTop: SPACING.sm },
+});

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSignOutMutation } from './useSignOutMutation';
+import { useSignOutMutation } from './sessionMutations';
 import { ConfirmSheet } from '../components/ConfirmSheet';
 import { hasUnsentChanges } from '../drafts/draft';
 import { useOptionalDraftServices } from '../drafts/DraftsProvider';

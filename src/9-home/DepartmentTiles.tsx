@@ -37,6 +37,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexBasis: '30%',
     minHeight: 96,
+    alignItems: 'flex-start',
     justifyContent: 'space-between',
     gap: SPACING.sm,
     padding: 10,

@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { InboxButton } from '../7-notifications/InboxButton';
 import { useCatalogueQuery } from '../api/catalogue';
 import { useHomeQuery } from '../api/content';
 import type { User } from '../api/types';
@@ -40,11 +41,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       }
       trailing={
         <>
-          <IconButton
-            icon="notifications-outline"
-            label={t('notifications.title')}
-            onPress={() => navigation.navigate('Inbox')}
-          />
+          <InboxButton />
           <IconButton
             icon="settings-outline"
             label={t('settings.title')}

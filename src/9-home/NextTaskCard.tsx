@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getNextAccountStep } from '../0-account/useAccountSteps';
 import { useActionCountsQuery } from '../api/applications';
+import { useQueueCountsQuery } from '../api/queueCounts';
 import type { User } from '../api/types';
 import { BrandCard } from '../components/BrandCard';
 import { Icon } from '../components/Icon';
@@ -15,8 +16,9 @@ import type { AppNavigation } from '../navigation/routes';
 import { SPACING } from '../theme';
 
 /** What this user should do next. */
-export function NextTaskCard({ user }: { user: User | null }): ReactElement | null {
+export function NextTaskCard({ user }: { user: User | null }): ReactElement {
   const { t } = useTranslation();
+  const openTab = useOpenTab();
   const navigation = useNavigation<AppNavigation>();
   const accountStep = getNextAccountStep(user);
   if (accountStep) {
@@ -28,7 +30,34 @@ export function NextTaskCard({ user }: { user: User | null }): ReactElement | nu
       />
     );
   }
-  return user?.role === 'applicant' ? <ActionCounter /> : null;
+  if (user?.role === 'editor') {
+    return (
+      <TaskCard
+        title={t('home.publish')}
+        detail={t('home.publishDetail')}
+        onPress={() => openTab('Content')}
+      />
+    );
+  }
+  return user?.role === 'reviewer' ? <QueueCounter /> : <ActionCounter />;
+}
+
+function QueueCounter(): ReactElement {
+  const { t } = useTranslation();
+  const openTab = useOpenTab();
+  const counts = useQueueCountsQuery().data;
+  const details = [
+    counts?.overdueCount && t('home.overdue', { overdueCount: counts.overdueCount }),
+    counts?.decidedTodayCount && t('home.decidedToday', { decidedTodayCount: counts.decidedTodayCount }),
+  ];
+  return (
+    <TaskCard
+      count={counts?.waitingCount}
+      title={t('home.waitingForReview')}
+      detail={details.filter(Boolean).join(' · ') || t('home.openQueue')}
+      onPress={() => openTab('Queue')}
+    />
+  );
 }
 
 function ActionCounter(): ReactElement {

@@ -1,12 +1,14 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useApiClient } from './ApiClient';
-import { type Mutation, useUserQuery } from './queries';
+import { getUserQueryKey, type Mutation, useUserQuery } from './queries';
 import type { ProviderName, Schemas, User } from './types';
 import { useAdapters } from '../platform/AdaptersContext';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { setUser, updateUser } from '../store/session';
+
+const ACCOUNT_KEY = 'account';
 
 /** Resolves to null if the user cancels at the provider. */
 export function useSignInMutation(): Mutation<User | null, ProviderName> {
@@ -36,11 +38,21 @@ export function useAccountSynchronization(): void {
   const api = useApiClient();
   const dispatch = useAppDispatch();
   const language = useAppSelector(state => state.settings.language);
+  const queryClient = useQueryClient();
   const { data: fetchedUser } = useUserQuery(
-    ['account', language],
+    [ACCOUNT_KEY, language],
     async () => {
       const user = await api.request('get', '/me');
-      return user.language === language ? user : api.request('put', '/me/language', { body: { language } });
+      if (user.language === language) {
+        return user;
+      }
+      const updatedUser = await api.request('put', '/me/language', { body: { language } });
+      // Some responses, such as a reviewer's saved replies, follow the stored language.
+      void queryClient.invalidateQueries({
+        queryKey: getUserQueryKey(user.id),
+        predicate: ({ queryKey }) => !queryKey.includes(ACCOUNT_KEY),
+      });
+      return updatedUser;
     },
     { meta: { isPersisted: false }, gcTime: 0 },
   );

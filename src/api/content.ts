@@ -17,6 +17,7 @@ export type NewsItem = Schemas['NewsResponse'];
 export type EventItem = Schemas['EventResponse'];
 export type ContentItems = { news: NewsItem; events: EventItem };
 export type ContentKind = keyof ContentItems;
+export type ContentItem = ContentItems[ContentKind];
 export type HomeContent = Schemas['HomeResponse'];
 export type Ministry = Schemas['MinistryResponse'];
 

@@ -1,7 +1,8 @@
 import { DarkTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
+import { FirstLaunchNavigator } from './FirstLaunchNavigator';
 import { renderForUser } from './RequireUser';
 import type { RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -21,8 +22,11 @@ import { LicenceScreen } from '../4-licences/LicenceScreen';
 import { ReplyTemplatesScreen } from '../5-review/ReplyTemplatesScreen';
 import { ReviewDetailScreen } from '../5-review/ReviewDetailScreen';
 import { ReviewDocumentsScreen } from '../5-review/ReviewDocumentsScreen';
+import { ContentEditorScreen } from '../6-content/editor/ContentEditorScreen';
 import { EventDetailScreen } from '../6-content/EventDetailScreen';
 import { NewsDetailScreen } from '../6-content/NewsDetailScreen';
+import { BackgroundServices } from '../7-notifications/BackgroundServices';
+import { PushPermissionSheet } from '../7-notifications/PushPermissionSheet';
 import { useAccountSynchronization } from '../api/account';
 import { getLanguage } from '../i18n';
 import { getDirection } from '../i18n/languages';
@@ -35,6 +39,7 @@ export function RootNavigator(): ReactElement {
   const colors = useColors();
   const navigationRef = useNavigationContainerRef<RootRoutes>();
   const isSessionExpired = useAppSelector(state => state.session.isExpired);
+  const firstLaunchStep = useAppSelector(state => state.settings.firstLaunchStep);
   useAccountSynchronization();
 
   useEffect(() => {
@@ -50,6 +55,16 @@ export function RootNavigator(): ReactElement {
       documentTitle={{ enabled: false }}
       theme={{ ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } }}
     >
+      {firstLaunchStep ? <FirstLaunchNavigator step={firstLaunchStep} /> : <MainNavigator />}
+    </NavigationContainer>
+  );
+}
+
+function MainNavigator(): ReactElement {
+  // Set when the user leaves the confirmation, so that the permission sheet never covers the reference.
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  return (
+    <>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
@@ -60,7 +75,11 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Profile" component={ProfileScreen} />
           <Stack.Screen name="MobileCode" component={MobileCodeScreen} />
           <Stack.Screen name="ApplicationForm" component={ApplicationFormScreen} />
-          <Stack.Screen name="Confirmation" component={ConfirmationScreen} />
+          <Stack.Screen
+            name="Confirmation"
+            component={ConfirmationScreen}
+            listeners={{ beforeRemove: () => setHasSubmitted(true) }}
+          />
           <Stack.Screen name="RequestDetail" component={RequestDetailScreen} />
           <Stack.Screen name="FileViewer" component={FileViewerScreen} />
           <Stack.Screen name="Payment" component={PaymentScreen} />
@@ -71,8 +90,11 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Receipt" component={ReceiptScreen} />
           <Stack.Screen name="ReviewDocuments" component={ReviewDocumentsScreen} />
           <Stack.Screen name="ReplyTemplates" component={ReplyTemplatesScreen} />
+          <Stack.Screen name="ContentEditor" component={ContentEditorScreen} />
         </Stack.Group>
       </Stack.Navigator>
-    </NavigationContainer>
+      <BackgroundServices />
+      {hasSubmitted && <PushPermissionSheet />}
+    </>
   );
 }

@@ -16,6 +16,7 @@ const TAB_ICONS: Record<TabName, { selected: IconName; unselected: IconName }> =
   Catalogue: { selected: 'grid', unselected: 'grid-outline' },
   MyRequests: { selected: 'documents', unselected: 'documents-outline' },
   MyLicences: { selected: 'ribbon', unselected: 'ribbon-outline' },
+  Content: { selected: 'newspaper', unselected: 'newspaper-outline' },
   Queue: { selected: 'file-tray-full', unselected: 'file-tray-full-outline' },
 };
 

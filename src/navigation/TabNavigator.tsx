@@ -10,9 +10,12 @@ import { DepartmentScreen } from '../1-catalogue/DepartmentScreen';
 import { MyRequestsScreen } from '../2-applications/MyRequestsScreen';
 import { MyLicencesScreen } from '../4-licences/MyLicencesScreen';
 import { QueueScreen } from '../5-review/QueueScreen';
+import { ContentScreen } from '../6-content/editor/ContentScreen';
 import { EventListScreen } from '../6-content/EventListScreen';
 import { NewsListScreen } from '../6-content/NewsListScreen';
 import { InboxScreen } from '../7-notifications/InboxScreen';
+import { MinistryScreen } from '../8-settings/MinistryScreen';
+import { PrivacyNoticeScreen } from '../8-settings/PrivacyNoticeScreen';
 import { SettingsScreen } from '../8-settings/SettingsScreen';
 import { HomeScreen } from '../9-home/HomeScreen';
 import type { User } from '../api/types';
@@ -21,7 +24,7 @@ import { useUser } from '../store/hooks';
 const TABS_BY_ROLE: Record<User['role'], TabName[]> = {
   applicant: ['Home', 'Catalogue', 'MyRequests', 'MyLicences'],
   reviewer: ['Home', 'Queue', 'Catalogue'],
-  editor: ['Home', 'Catalogue'],
+  editor: ['Home', 'Content', 'Catalogue'],
 };
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -52,10 +55,13 @@ function TabStack({ tabName }: { tabName: TabName }): ReactElement {
       <Stack.Screen name="NewsList" component={NewsListScreen} />
       <Stack.Screen name="EventList" component={EventListScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Ministry" component={MinistryScreen} />
+      <Stack.Screen name="PrivacyNotice" component={PrivacyNoticeScreen} />
       <Stack.Group screenLayout={renderForUser}>
         <Stack.Screen name="MyRequests" component={MyRequestsScreen} />
         <Stack.Screen name="MyLicences" component={MyLicencesScreen} />
         <Stack.Screen name="Queue" component={QueueScreen} />
+        <Stack.Screen name="Content" component={ContentScreen} />
         <Stack.Screen name="Inbox" component={InboxScreen} />
       </Stack.Group>
     </Stack.Navigator>

@@ -1,8 +1,11 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ContentItem, ContentKind } from '../api/content';
 import type { RemoteFile } from '../api/files';
 import type { ApplicationFilter } from '../api/types';
+
+export type ContentFilter = 'news' | 'upcoming' | 'past';
 
 /** Screens that keep the tab bar. Each tab's stack can show any of them. */
 export type TabStackRoutes = {
@@ -16,10 +19,13 @@ export type TabStackRoutes = {
   EventList: undefined;
   Inbox: undefined;
   Settings: undefined;
+  Ministry: undefined;
+  PrivacyNotice: undefined;
+  Content: { filter?: ContentFilter } | undefined;
 };
 
 /** Each tab is named after the first screen of its stack. */
-export type TabName = 'Home' | 'Catalogue' | 'MyRequests' | 'MyLicences' | 'Queue';
+export type TabName = 'Home' | 'Catalogue' | 'MyRequests' | 'MyLicences' | 'Queue' | 'Content';
 export type TabRoutes = {
   [Name in TabName as `${Name}Tab`]: NavigatorScreenParams<TabStackRoutes> | undefined;
 };
@@ -46,11 +52,18 @@ export type RootRoutes = {
   ReplyTemplates: undefined;
   NewsDetail: { newsId: string };
   EventDetail: { eventId: string };
+  /** `item` is the version to edit; without it, the editor creates one. */
+  ContentEditor: { kind: ContentKind; item?: ContentItem };
 };
 
 /** `nextForm` is the application form that asked for the sign-in, and opens after the last step. */
 export type AccountStepParams = { nextForm?: RootRoutes['ApplicationForm'] } | undefined;
 
-export type Routes = TabStackRoutes & RootRoutes;
+export type FirstLaunchRoutes = {
+  LanguageChoice: undefined;
+  Introduction: { pageIndex: number } | undefined;
+};
+
+export type Routes = TabStackRoutes & RootRoutes & FirstLaunchRoutes;
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 export type AppNavigation = NativeStackNavigationProp<Routes>;

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import type { View } from 'react-native';
 
-import type { Language, ProviderName, TokenPair } from '../api/types';
+import type { Language, ProviderName, Schemas, TokenPair } from '../api/types';
 import type { ColorScheme } from '../theme';
 
 export interface SignInAdapter {
@@ -92,6 +92,57 @@ export interface Calendar {
   addEvent(event: CalendarEvent): Promise<'saved' | 'cancelled' | 'denied'>;
 }
 
+export interface Links {
+  /** Opens a web, `tel:` or `mailto:` URL in another app. Rejects if none handles it. */
+  openUrl(url: string): Promise<void>;
+  /** Reports the URL that started the app, and each later one. Returns the unsubscribe function. */
+  onOpen(listener: (url: string) => void): () => void;
+}
+
+export interface PushData {
+  notificationId: string;
+  applicationId: string | null;
+  licenceId: string | null;
+}
+
+export interface LocalNotification {
+  title: string;
+  body: string;
+  data: PushData;
+}
+
+/** `onMessage` and `onOpen` return their unsubscribe functions. */
+export interface PushGateway {
+  checkPermission(): Promise<boolean>;
+  /** Shows the system's dialog, unless the user has already refused it. */
+  requestPermission(): Promise<boolean>;
+  /** Resolves to null if the device can have no push token. */
+  register(): Promise<Schemas['DeviceRequest'] | null>;
+  /** Has no effect without the permission. */
+  showNotification(notification: LocalNotification): void;
+  /** Reports a notification that arrives in the foreground. */
+  onMessage(listener: (data: PushData) => void): () => void;
+  /** Reports a tapped notification, including the one that started the app. */
+  onOpen(listener: (data: PushData) => void): () => void;
+}
+
+export interface SocketListeners {
+  onOpen(): void;
+  onMessage(text: string): void;
+  /** Also follows a failed connection attempt. */
+  onClose(code: number): void;
+}
+
+export interface Socket {
+  send(text: string): void;
+  /** No listener is called afterwards. */
+  close(): void;
+}
+
+export interface WebSocketAdapter {
+  connect(url: string, listeners: SocketListeners): Socket;
+}
+
 export interface LayoutDirection {
   /** Restarts the app if the running layout has the other direction. */
   applyDirection(isRightToLeft: boolean): void;
@@ -144,6 +195,9 @@ export interface Adapters {
   printing: Printing;
   sharing: Sharing;
   calendar: Calendar;
+  links: Links;
+  pushGateway: PushGateway;
+  webSocket: WebSocketAdapter;
   layoutDirection: LayoutDirection;
   screenReader: ScreenReader;
   datePicker: DatePickerAdapter;

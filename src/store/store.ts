@@ -23,7 +23,9 @@ interface StoredState {
 export async function createStore(storage: KeyValueStorage): Promise<AppStore> {
   const store = configureStore({ reducer: rootReducer });
   const storedText = await storage.getItem(STORAGE_KEY);
-  if (storedText !== null) {
+  if (storedText === null) {
+    store.dispatch(updateSettings({ firstLaunchStep: 'language', isPushPromptPending: true }));
+  } else {
     const storedState: StoredState = JSON.parse(storedText);
     store.dispatch(updateSettings(storedState.settings));
     store.dispatch(setUser(storedState.user));

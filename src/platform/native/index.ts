@@ -9,12 +9,15 @@ import { filePicker } from './filePicker';
 import { fileStorage } from './fileStorage';
 import { fileTransfer } from './fileTransfer';
 import { layoutDirection } from './layoutDirection';
+import { links } from './links';
 import { NativePdfView } from './NativePdfView';
 import { NativeWebView } from './NativeWebView';
 import { printing } from './printing';
+import { pushGateway } from './pushGateway';
 import { sharing } from './sharing';
 import { createSignIn, type SignInSettings } from './signIn';
 import { tokenStorage } from './tokenStorage';
+import { webSocket } from './webSocket';
 
 export function createNativeAdapters(settings: SignInSettings): Adapters {
   if (!settings.apiUrl) {
@@ -33,6 +36,9 @@ export function createNativeAdapters(settings: SignInSettings): Adapters {
     printing,
     sharing,
     calendar,
+    links,
+    pushGateway,
+    webSocket,
     layoutDirection,
     screenReader: { focusView: view => AccessibilityInfo.sendAccessibilityEvent(view, 'focus') },
     datePicker,

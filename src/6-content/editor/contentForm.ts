@@ -1,0 +1,117 @@
+import { t } from 'i18next';
+
+import { parseTypedTime, TIME_PATTERN } from './typedTime';
+import type { ContentItem, ContentKind } from '../../api/content';
+import type { ContentRequest } from '../../api/contentEditing';
+import type { FormValues, Language } from '../../api/types';
+import type { FormField } from '../../components/form/formField';
+import { convertToQatarTime, getCalendarDate } from '../../i18n/dates';
+import { getDirection } from '../../i18n/languages';
+import { TYPOGRAPHY } from '../../theme';
+
+const MAX_LENGTHS = { title: 160, venue: 160, body: 10_000, description: 10_000 };
+const TEXT_ATTRIBUTES = { news: ['title', 'body'], events: ['title', 'venue', 'description'] } as const;
+const QATAR_UTC_OFFSET = '+03:00';
+
+export interface FieldGroup {
+  title: string;
+  fields: FormField[];
+}
+
+export function getFieldGroups(kind: ContentKind): FieldGroup[] {
+  const textGroups = [getTextGroup(kind, 'ar'), getTextGroup(kind, 'en')];
+  return kind === 'events' ? [...textGroups, getScheduleGroup()] : textGroups;
+}
+
+function getTextGroup(kind: ContentKind, language: Language): FieldGroup {
+  const isArabic = language === 'ar';
+  return {
+    title: t(`content.editor.groups.${language}`),
+    fields: TEXT_ATTRIBUTES[kind].map(attribute => {
+      const key = `${attribute}${isArabic ? 'Ar' : 'En'}` as const;
+      const style = {
+        fontFamily: TYPOGRAPHY[language].body.fontFamily,
+        writingDirection: getDirection(language),
+        textAlign: isArabic ? 'right' : 'left',
+      } as const;
+      return {
+        key,
+        type: 'text',
+        label: t(`content.editor.fields.${key}`),
+        required: true,
+        maxLength: MAX_LENGTHS[attribute],
+        inputProps: { style },
+      };
+    }),
+  };
+}
+
+function getScheduleGroup(): FieldGroup {
+  const timeField = {
+    type: 'text',
+    required: true,
+    pattern: TIME_PATTERN,
+    hint: t('content.editor.timeHint'),
+    invalidMessage: t('content.editor.invalidTime'),
+    // The numeric keypad has no colon.
+    inputProps: { inputMode: 'text', autoCorrect: false, autoCapitalize: 'none' },
+  } as const;
+  return {
+    title: t('content.editor.groups.schedule'),
+    fields: [
+      { key: 'startDate', type: 'date', required: true, label: t('content.editor.fields.startDate') },
+      { ...timeField, key: 'startTime', label: t('content.editor.fields.startTime') },
+      {
+        key: 'endDate',
+        type: 'date',
+        required: true,
+        notBefore: 'startDate',
+        label: t('content.editor.fields.endDate'),
+      },
+      { ...timeField, key: 'endTime', label: t('content.editor.fields.endTime') },
+    ],
+  };
+}
+
+/** Has a value for every field, so that the form is dirty only after a real change. */
+export function getInitialValues(fields: FormField[], item?: ContentItem): FormValues {
+  const itemValues: Record<string, unknown> = {
+    ...item,
+    ...(item &&
+      'startsAt' in item && {
+        startDate: getCalendarDate(item.startsAt),
+        startTime: getQatarTime(item.startsAt),
+        endDate: getCalendarDate(item.endsAt),
+        endTime: getQatarTime(item.endsAt),
+      }),
+  };
+  return Object.fromEntries(fields.map(({ key }) => [key, String(itemValues[key] ?? '')]));
+}
+
+function getQatarTime(timestamp: string): string {
+  return convertToQatarTime(timestamp).toISOString().slice(11, 16);
+}
+
+/** `values` must be valid. Direction marks are kept, since an editor places them on purpose. */
+export function createContentRequest(
+  kind: ContentKind,
+  values: FormValues,
+  imageId: string | null,
+): ContentRequest {
+  const getValue = (key: string): string => String(values[key]).trim();
+  const getTimestamp = (bound: 'start' | 'end'): string =>
+    `${getValue(`${bound}Date`)}T${parseTypedTime(getValue(`${bound}Time`))}:00${QATAR_UTC_OFFSET}`;
+  const common = { titleAr: getValue('titleAr'), titleEn: getValue('titleEn'), imageId };
+  if (kind === 'news') {
+    return { ...common, bodyAr: getValue('bodyAr'), bodyEn: getValue('bodyEn') };
+  }
+  return {
+    ...common,
+    descriptionAr: getValue('descriptionAr'),
+    descriptionEn: getValue('descriptionEn'),
+    venueAr: getValue('venueAr'),
+    venueEn: getValue('venueEn'),
+    startsAt: getTimestamp('start'),
+    endsAt: getTimestamp('end'),
+  };
+}

@@ -1,0 +1,21 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import type { FirstLaunchRoutes } from './routes';
+import { IntroductionScreen } from '../0-account/IntroductionScreen';
+import { LanguageChoiceScreen } from '../0-account/LanguageChoiceScreen';
+import type { FirstLaunchStep } from '../store/settings';
+
+const Stack = createNativeStackNavigator<FirstLaunchRoutes>();
+
+export function FirstLaunchNavigator({ step }: { step: FirstLaunchStep }): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {step === 'language' ? (
+        <Stack.Screen name="LanguageChoice" component={LanguageChoiceScreen} />
+      ) : (
+        <Stack.Screen name="Introduction" component={IntroductionScreen} />
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,26 @@
+import { Linking } from 'react-native';
+
+import { links } from './links';
+
+const listener = jest.fn();
+
+it('rejects when no app handles the URL', async () => {
+  Linking.openURL.mockRejectedValue(new Error('no handler'));
+  await expect(links.openUrl('tel:+97400000000')).rejects.toThrow('no handler');
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:+97400000000');
+});
+
+it('reports the URL that started the app', async () => {
+  Linking.getInitialURL.mockResolvedValue('maydan://news/1');
+  links.onOpen(listener);
+  await jest.runAllTimersAsync();
+  expect(listener.mock.calls).toEqual([['maydan://news/1']]);
+});
+
+it('reports only later URLs after an ordinary start', async () => {
+  Linking.getInitialURL.mockResolvedValue(null);
+  links.onOpen(listener);
+  await jest.runAllTimersAsync();
+  Linking.addEventListener.mock.lastCall[1]({ url: 'maydan://events/2' });
+  expect(listener.mock.calls).toEqual([['maydan://events/2']]);
+});
