@@ -1,13 +1,14 @@
+import upperFirst from 'lodash/upperFirst';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AnswerList } from '../2-applications/AnswerList';
-import { DocumentList } from '../2-applications/DocumentList';
+import { DueChip } from './DueChip';
+import { ReviewAnswerList, ReviewDocumentList } from './ReviewItemLists';
+import { ReviewNotices } from './ReviewNotices';
 import { Timeline } from '../2-applications/Timeline';
 import type { Review } from '../api/types';
 import { CardList } from '../components/Card';
-import { ChipRow, STATUS_TONES, StatusChip } from '../components/Chip';
-import { Notice } from '../components/Notice';
+import { ChipRow, StatusChip } from '../components/Chip';
 import { Row, ValueRow } from '../components/Row';
 import { Section } from '../components/Section';
 import { Text } from '../components/Text';
@@ -15,47 +16,60 @@ import { localize } from '../i18n';
 import { formatTimestamp } from '../i18n/dates';
 import { formatMobile } from '../i18n/numbers';
 import { isolateText } from '../i18n/text';
-import { useSignedInUser } from '../store/hooks';
 
 export function ReviewContent({ review }: { review: Review }): ReactElement {
   const { t } = useTranslation();
-  const user = useSignedInUser();
-  const { applicant, definition, status, reviewerNote } = review;
+  const { applicant, definition, resubmission, reassignments } = review;
+  const time = formatTimestamp(review.lastSubmittedAt);
+  const changeCount =
+    resubmission && resubmission.changedValues.length + resubmission.replacedDocuments.length;
   return (
     <>
       <ChipRow>
-        <StatusChip status={status} />
+        <StatusChip status={review.status} />
+        <DueChip dueInDays={review.dueInDays} />
       </ChipRow>
       <Text variant="title">{localize(definition, 'name')}</Text>
-      {status === 'underReview' && review.reviewerId !== user.id && (
-        <Notice tone="info" title={t('review.heldBy', { name: isolateText(review.reviewerName ?? '') })} />
-      )}
-      {reviewerNote ? (
-        <Notice
-          tone={STATUS_TONES[status]}
-          title={t('payments.reviewerNote')}
-          message={isolateText(reviewerNote)}
-        />
-      ) : null}
+      <ReviewNotices review={review} />
       <CardList>
         <Row
           icon={applicant.idType === 'company' ? 'business-outline' : 'person-outline'}
           title={applicant.fullName}
-          subtitle={t('review.submittedAt', { time: formatTimestamp(review.lastSubmittedAt) })}
+          subtitle={
+            changeCount === null
+              ? t('review.submittedAt', { time })
+              : `${t('review.resubmittedAt', { time })} · ${t('review.changes.count', { count: changeCount })}`
+          }
         />
         <ValueRow label={t(`account.${applicant.idType}.idNumber`)} value={applicant.idNumber} />
         <ValueRow label={t('account.mobile')} value={formatMobile(applicant.mobile)} />
       </CardList>
       <Section title={t('review.answers')}>
-        <AnswerList fields={definition.fields} values={review.values} />
+        <ReviewAnswerList review={review} />
       </Section>
-      {review.documents.length > 0 && (
+      {definition.requiredDocs.length > 0 && (
         <Section title={t('applications.documents')}>
-          <DocumentList slots={definition.requiredDocs} documents={review.documents} />
+          <ReviewDocumentList review={review} />
         </Section>
       )}
       <Section title={t('applications.progress')}>
         <Timeline events={review.events} />
+        {reassignments.length > 0 && (
+          <CardList>
+            {reassignments.map(({ at, fromReviewerName, toReviewerName }) => (
+              <Row
+                key={at}
+                icon="swap-horizontal"
+                tone="neutral"
+                title={t('review.assignment.record', {
+                  from: isolateText(fromReviewerName),
+                  to: isolateText(toReviewerName),
+                })}
+                subtitle={upperFirst(formatTimestamp(at))}
+              />
+            ))}
+          </CardList>
+        )}
       </Section>
     </>
   );

@@ -1,19 +1,48 @@
-import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
+import { type QueryKey, useInfiniteQuery, type UseQueryResult } from '@tanstack/react-query';
+import uniqBy from 'lodash/uniqBy';
 
 import { useApiClient } from './ApiClient';
-import { type Mutation, type PagedQuery, useUserMutation, useUserPagedQuery, useUserQuery } from './queries';
+import { getUserQueryKey, type Mutation, type PagedQuery, useUserMutation, useUserQuery } from './queries';
 import type { Review, Schemas } from './types';
+import { useSignedInUser } from '../store/hooks';
 
 export type QueueItem = Schemas['QueueItem'];
+export type QueueFilter = Schemas['QueueFilter'];
+export type QueueCounts = Schemas['QueueCounts'];
 export type Decision = 'approve' | 'return' | 'reject';
+export type DecisionResult = Schemas['DecisionResponse'];
+export type ReplyTemplate = Schemas['ReplyTemplateResponse'];
+
+const MAX_SEARCH_LENGTH = 200;
+
+/** Each search and each review adds a cache entry, so they stay in memory and expire. */
+const TRANSIENT_QUERY_OPTIONS = { gcTime: 10 * 60_000, meta: { isPersisted: false } };
 
 function getReviewKey({ id }: { id: string }): QueryKey {
   return ['review', id];
 }
 
-export function useQueueQuery(): PagedQuery<QueueItem> {
+export function useQueueQuery(filter: QueueFilter, search: string): PagedQuery<QueueItem> {
   const api = useApiClient();
-  return useUserPagedQuery(['queue'], cursor => api.request('get', '/review/queue', { query: { cursor } }));
+  const query = { filter, search: [...search].slice(0, MAX_SEARCH_LENGTH).join('') };
+  return useInfiniteQuery({
+    queryKey: getUserQueryKey(useSignedInUser().id, 'queue', query),
+    queryFn: ({ pageParam }) =>
+      api.request('get', '/review/queue', { query: { ...query, cursor: pageParam } }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: page => page.nextCursor,
+    select: ({ pages }) =>
+      uniqBy(
+        pages.flatMap(page => page.items),
+        'id',
+      ),
+    ...(search !== '' && TRANSIENT_QUERY_OPTIONS),
+  });
+}
+
+export function useQueueCountsQuery(): UseQueryResult<QueueCounts> {
+  const api = useApiClient();
+  return useUserQuery(['queueCounts'], () => api.request('get', '/review/queue/counts'));
 }
 
 export function useReviewQuery(id: string): UseQueryResult<Review> {
@@ -21,7 +50,7 @@ export function useReviewQuery(id: string): UseQueryResult<Review> {
   return useUserQuery(
     getReviewKey({ id }),
     () => api.request('get', '/review/applications/{application_id}', { path: { application_id: id } }),
-    { staleTime: 0 },
+    { staleTime: 0, ...TRANSIENT_QUERY_OPTIONS },
   );
 }
 
@@ -33,10 +62,22 @@ export function useOpenReviewMutation(): Mutation<Review, string> {
   );
 }
 
+export function useReassignMutation(): Mutation<Review, Review> {
+  const api = useApiClient();
+  return useUserMutation(
+    ({ id, version }) =>
+      api.request('post', '/review/applications/{application_id}/reassign', {
+        path: { application_id: id },
+        body: { version },
+      }),
+    getReviewKey,
+  );
+}
+
 export function useDecisionMutation(
   id: string,
   decision: Decision,
-): Mutation<Review, Schemas['ApprovalRequest']> {
+): Mutation<DecisionResult, Schemas['ApprovalRequest'] & Schemas['ReturnRequest']> {
   const api = useApiClient();
   return useUserMutation(
     body =>
@@ -45,5 +86,29 @@ export function useDecisionMutation(
         body,
       }),
     getReviewKey,
+  );
+}
+
+export function useReplyTemplatesQuery(): UseQueryResult<ReplyTemplate[]> {
+  const api = useApiClient();
+  return useUserQuery(['replyTemplates'], () => api.request('get', '/review/reply-templates'));
+}
+
+/** Creates a template if `id` is undefined. */
+export function useSaveReplyTemplateMutation(
+  id: string | undefined,
+): Mutation<ReplyTemplate, Schemas['ReplyTemplateRequest']> {
+  const api = useApiClient();
+  return useUserMutation(body =>
+    id === undefined
+      ? api.request('post', '/review/reply-templates', { body })
+      : api.request('put', '/review/reply-templates/{template_id}', { path: { template_id: id }, body }),
+  );
+}
+
+export function useDeleteReplyTemplateMutation(): Mutation<void, string> {
+  const api = useApiClient();
+  return useUserMutation(id =>
+    api.request('delete', '/review/reply-templates/{template_id}', { path: { template_id: id } }),
   );
 }

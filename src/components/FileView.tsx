@@ -5,8 +5,9 @@ import { type RemoteFile, useLocalFileQuery } from '../api/files';
 import { useAdapters } from '../platform/AdaptersContext';
 import { SPACING } from '../theme';
 import { ErrorView, QueryPlaceholder } from './QueryView';
+import { ZoomView } from './ZoomView';
 
-/** Downloads and draws a PDF or an image. It fills its parent. */
+/** Downloads and draws a PDF or an image. It fills its parent. `PdfView` has its own zoom. */
 export function FileView({ file, label }: { file: RemoteFile; label: string }): ReactElement {
   const { PdfView } = useAdapters();
   const query = useLocalFileQuery(file);
@@ -27,13 +28,15 @@ export function FileView({ file, label }: { file: RemoteFile; label: string }): 
   return file.mime === 'application/pdf' ? (
     <PdfView uri={query.data} label={label} onError={reportFailure} />
   ) : (
-    <Image
-      source={{ uri: query.data }}
-      alt={label}
-      resizeMode="contain"
-      onError={reportFailure}
-      style={styles.image}
-    />
+    <ZoomView>
+      <Image
+        source={{ uri: query.data }}
+        alt={label}
+        resizeMode="contain"
+        onError={reportFailure}
+        style={styles.image}
+      />
+    </ZoomView>
   );
 }
 

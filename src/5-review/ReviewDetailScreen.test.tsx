@@ -1,0 +1,168 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeAdapters } from '../../dev/testing/fakeAdapters';
+import { createErrorReply } from '../../dev/testing/FakeApi';
+import { pressButton, pressElement, renderApp, storeSession, typeText } from '../../dev/testing/renderApp';
+import { COLLEAGUE_ASSIGNMENT, FakeReviewApi, TEMPLATE } from '../../dev/testing/reviewApi';
+
+const NOTE_LABEL = 'Note to the applicant';
+
+let adapters, api;
+
+beforeEach(async () => {
+  adapters = createFakeAdapters();
+  api = new FakeReviewApi();
+  await storeSession(adapters, api.user);
+});
+
+async function openReview(overrides = {}) {
+  api.updateReview(overrides);
+  await renderApp(adapters);
+  await pressElement('tab', 'Queue');
+  await pressButton(/Bookshop licence/);
+  await screen.findByText('Answers');
+}
+
+async function flagShopName(closeLabel = 'Save flag') {
+  await pressButton('Flag: Shop name');
+  await typeText('What to correct', 'Use the registered name.');
+  await pressButton(closeLabel);
+}
+
+async function sendReturn() {
+  await pressButton('Return');
+  await typeText(NOTE_LABEL, 'See the flags.');
+  await pressButton('Return request');
+}
+
+function refuseReturn(reviewOverrides) {
+  api.addRoute('post', '/review/applications/*/return', () => {
+    api.updateReview(reviewOverrides);
+    return createErrorReply(409, 'version_conflict');
+  });
+}
+
+function getReturnBody() {
+  return JSON.parse(api.listRequests('post', '/return').at(-1).data);
+}
+
+describe('flags', () => {
+  it('requires a comment', async () => {
+    await openReview();
+    await pressButton('Flag: Shop name');
+    await pressButton('Save flag');
+    expect(await screen.findByText('Fill this in')).toBeOnTheScreen();
+  });
+
+  it('keeps a comment when its sheet is closed', async () => {
+    await openReview();
+    await flagShopName('Close');
+    await sendReturn();
+    expect(getReturnBody().flags).toMatchObject([{ key: 'shop_name', comment: 'Use the registered name.' }]);
+  });
+
+  it('does not send a removed flag', async () => {
+    await openReview();
+    await flagShopName();
+    await pressButton('Edit flag: Shop name');
+    await pressButton('Remove flag');
+    await sendReturn();
+    expect(getReturnBody().flags).toEqual([]);
+  });
+
+  it('asks before leaving with an unsent flag', async () => {
+    await openReview();
+    await flagShopName();
+    await pressButton('Back');
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('does not restore a discarded flag', async () => {
+    await openReview();
+    await flagShopName();
+    await pressButton('Back');
+    await pressButton('Discard');
+    await pressButton(/Bookshop licence/);
+    expect(await screen.findByLabelText('Flag: Shop name')).toBeOnTheScreen();
+  });
+
+  it('warns that an approval does not send them', async () => {
+    await openReview();
+    await flagShopName();
+    await pressButton('Approve');
+    expect(await screen.findByText(/sent only if you return/)).toBeOnTheScreen();
+  });
+
+  it('offers none on a request that a colleague holds', async () => {
+    await openReview(COLLEAGUE_ASSIGNMENT);
+    expect(screen.getByRole('button', { name: 'Take over' })).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Flag: Shop name')).toBeNull();
+  });
+});
+
+describe('decision', () => {
+  it('keeps the note when its sheet is closed', async () => {
+    await openReview();
+    await pressButton('Return');
+    await typeText(NOTE_LABEL, 'Half a sentence');
+    await pressButton('Close');
+    await pressButton('Return');
+    expect(await screen.findByLabelText(NOTE_LABEL)).toHaveDisplayValue('Half a sentence');
+  });
+
+  it('accepts a reply template as the required note', async () => {
+    await openReview();
+    await pressButton('Return');
+    await pressButton(TEMPLATE.textEn);
+    await pressButton('Return request');
+    expect(getReturnBody()).toMatchObject({ note: '', noteTemplateId: TEMPLATE.id });
+  });
+
+  it('explains that the selected template was deleted', async () => {
+    await openReview();
+    await pressButton('Return');
+    await pressButton(TEMPLATE.textEn);
+    api.templates = [];
+    api.addRoute('post', '/review/applications/*/return', () => createErrorReply(404, 'not_found'));
+    await pressButton('Return request');
+    expect(await screen.findByText(/This saved reply was deleted/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['a new version', { version: 2 }, /changed elsewhere/],
+    ['a reassignment', COLLEAGUE_ASSIGNMENT, /Saad Al-Kaabi. took over this request/],
+    ['a decision by a colleague', { ...COLLEAGUE_ASSIGNMENT, status: 'rejected' }, /is now: Rejected/],
+  ])('explains %s and keeps the note', async (_cause, reviewOverrides, explanation) => {
+    await openReview();
+    refuseReturn(reviewOverrides);
+    await sendReturn();
+    expect(await screen.findByText(explanation)).toBeOnTheScreen();
+    expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('See the flags.');
+  });
+
+  it('offers no next request when none is waiting', async () => {
+    await openReview();
+    await sendReturn();
+    expect(await screen.findByText(/No other request is waiting/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Next request' })).toBeNull();
+  });
+
+  it('leaves without a question after the flags are sent', async () => {
+    await openReview();
+    await flagShopName();
+    await sendReturn();
+    await pressButton('Done');
+    expect(await screen.findByText('Decided today')).toBeOnTheScreen();
+  });
+});
+
+it('warns of a membership in another account', async () => {
+  await openReview({ overlappingMemberships: [{ validFrom: '2026-05-01', validTo: '2027-04-30' }] });
+  expect(screen.getByText('Same club and member, from 1 May 2026 to 30 April 2027')).toBeOnTheScreen();
+});
+
+it('labels the previous answer for screen readers', async () => {
+  const changedValues = [{ key: 'floor_area', previousValue: '35' }];
+  await openReview({ resubmission: { changedValues, replacedDocuments: [], flags: [] } });
+  expect(screen.getByLabelText('Was: 35')).toBeOnTheScreen();
+});
