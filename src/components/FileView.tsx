@@ -31,7 +31,8 @@ export function FileView({ file, label }: { file: RemoteFile; label: string }): 
     <ZoomView>
       <Image
         source={{ uri: query.data }}
-        alt={label}
+        accessible
+        aria-label={label}
         resizeMode="contain"
         onError={reportFailure}
         style={styles.image}
