@@ -1,9 +1,11 @@
 import { Account, listSentMessages } from './support/Account';
-import { createApplication, createDraft, RETURN_NOTE } from './support/applications';
+import { createApplication, createDraft, createMembership, RETURN_NOTE } from './support/applications';
+import { openMembershipForm } from './support/memberships';
 import { expect, test } from './support/test';
-import type { Licence } from '../src/api/types';
+import type { Licence, Schemas } from '../src/api/types';
 
 const SERVICE_NAME = 'Copying and binding centre licence';
+const DAY_MS = 86_400_000;
 
 test('1: a new applicant sees the empty message and a link to the catalogue', async ({ openPhone }) => {
   const phone = await openPhone({ account: await Account.createApplicant() });
@@ -95,6 +97,38 @@ test('7: the print dialog shows the licence with its number and verify code', as
   const printedPage = phone.page.getByRole('dialog', { name: 'Print dialog' }).locator('canvas');
   await expect(printedPage).toContainText(licence.number);
   await expect(printedPage).toContainText(licence.verifyCode);
+});
+
+test('8: a renewal 200 days before the expiry is refused with the eligibility date', async ({
+  openPhone,
+}) => {
+  // The API cannot backdate a membership, so this reads one of the demo data. A refusal changes nothing.
+  const account = await Account.signIn('noora@example.com');
+  const memberships = await account.request<Schemas['MembershipResponse'][]>('GET', '/memberships');
+  const validTo = Date.parse(
+    memberships.find(({ memberName }) => memberName === 'Sara Al-Kuwari')?.validTo ?? '',
+  );
+  expect(Math.abs((validTo - Date.now()) / DAY_MS - 200)).toBeLessThan(2);
+  const opensOn = new Date(validTo - 60 * DAY_MS).toLocaleDateString('en-GB', {
+    dateStyle: 'long',
+    timeZone: 'UTC',
+  });
+  const phone = await openPhone({ account });
+  await openMembershipForm(phone);
+  await phone.page.getByRole('radio', { name: 'Renewal' }).click();
+  await phone.page.getByRole('dialog').getByRole('button', { name: 'Sara Al-Kuwari' }).click();
+  await expect(phone.getText(`It is too early to renew. You can renew from ${opensOn}.`)).toBeVisible();
+});
+
+test('9: a membership form with zone 0 shows the zone error', async ({ openPhone }) => {
+  const account = await Account.createApplicant();
+  await createMembership(account, 'draft');
+  const phone = await openPhone({ account });
+  await phone.openRequest('Sports club membership');
+  await phone.getInput('Zone').fill('0');
+  await phone.tapButton('Submit');
+  await expect(phone.getText(/^Enter a number from 1 to 99$/)).toBeInViewport();
+  await expect(phone.getButton('Submit request')).toBeHidden();
 });
 
 test('11: Arabic mirrors the layout and names the services in Arabic', async ({ openPhone }) => {

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { Account, callApi } from './Account';
-import type { Application, FieldDef, Review, Schemas, Service } from '../../src/api/types';
+import type { Application, FieldDef, FormValues, Review, Schemas, Service } from '../../src/api/types';
 
 /** Three fields, one required document and a fee of QAR 150.00. */
 export const DEFAULT_SERVICE_CODE = 'PUB-15';
@@ -13,6 +13,13 @@ export const RETURN_NOTE = 'The last page of the lease is missing.';
 
 type TargetStatus =
   'draft' | 'submitted' | 'underReview' | 'returned' | 'awaitingPayment' | 'issued' | 'rejected';
+
+interface ApplicationOptions {
+  /** Replace the sample values of the same keys. */
+  values?: FormValues;
+  /** What the reviewer flags when `status` is `returned`. */
+  flags?: Omit<Schemas['FlagRequest'], 'templateId'>[];
+}
 
 export async function getService(serviceCode: string): Promise<Service> {
   const { services } = await callApi<Schemas['CatalogueResponse']>('GET', '/catalogue');
@@ -27,9 +34,13 @@ export async function getService(serviceCode: string): Promise<Service> {
 export async function createDraft(
   applicant: Account,
   serviceCode = DEFAULT_SERVICE_CODE,
+  overrides: FormValues = {},
 ): Promise<Application> {
   const service = await getService(serviceCode);
-  const values = Object.fromEntries(service.fields.map(field => [field.key, createSampleValue(field)]));
+  const values = {
+    ...Object.fromEntries(service.fields.map(field => [field.key, createSampleValue(field)])),
+    ...overrides,
+  };
   return applicant.request('POST', '/applications', { id: randomUUID(), serviceId: service.id, values });
 }
 
@@ -38,14 +49,15 @@ export async function createApplication(
   applicant: Account,
   status: TargetStatus,
   serviceCode = DEFAULT_SERVICE_CODE,
+  { values, flags }: ApplicationOptions = {},
 ): Promise<Application> {
-  const draft = await createDraft(applicant, serviceCode);
+  const draft = await createDraft(applicant, serviceCode, values);
   await uploadDocuments(applicant, draft);
   if (status !== 'draft') {
     await applicant.request('POST', `/applications/${draft.id}/submit`, { version: draft.version });
   }
   if (status !== 'draft' && status !== 'submitted') {
-    await reviewApplication(draft, status);
+    await reviewApplication(draft, status, flags);
   }
   if (status === 'issued') {
     const { pageUrl } = await applicant.request<Schemas['CheckoutResponse']>(
@@ -55,6 +67,22 @@ export async function createApplication(
     await fetch(pageUrl, { method: 'POST', body: new URLSearchParams({ outcome: 'pay' }) });
   }
   return applicant.request('GET', `/applications/${draft.id}`);
+}
+
+/** Creates an application for a child's membership of Al Sadd. */
+export function createMembership(
+  applicant: Account,
+  status: TargetStatus,
+  memberName = 'Jassim Al-Thani',
+): Promise<Application> {
+  return createApplication(applicant, status, 'CLB-01', {
+    values: {
+      club: 'al_sadd',
+      member_name: memberName,
+      member_id_number: '31563400111',
+      birth_date: '2015-05-20',
+    },
+  });
 }
 
 async function uploadDocuments(applicant: Account, { id, definition }: Application): Promise<void> {
@@ -67,7 +95,11 @@ async function uploadDocuments(applicant: Account, { id, definition }: Applicati
   }
 }
 
-async function reviewApplication({ id, definition }: Application, status: TargetStatus): Promise<void> {
+async function reviewApplication(
+  { id, definition }: Application,
+  status: TargetStatus,
+  flags: ApplicationOptions['flags'],
+): Promise<void> {
   const reviewer = await Account.signInReviewer(definition.code.slice(0, 3));
   const reviewPath = `/review/applications/${id}`;
   const { version } = await reviewer.request<Review>('POST', `${reviewPath}/open`);
@@ -75,6 +107,7 @@ async function reviewApplication({ id, definition }: Application, status: Target
     await reviewer.request('POST', `${reviewPath}/${status === 'returned' ? 'return' : 'reject'}`, {
       version,
       note: RETURN_NOTE,
+      flags,
     });
   } else if (status !== 'underReview') {
     await reviewer.request('POST', `${reviewPath}/approve`, { version });

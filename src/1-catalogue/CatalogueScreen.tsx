@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getDepartmentIcon, getDepartmentServices } from './catalogue';
+import { describeDepartment, getDepartmentIcon } from './catalogue';
 import { DraftList, useDraftSummaries } from './DraftList';
 import { ServiceList } from './ServiceList';
 import { useOpenDepartment } from './useOpenDepartment';
@@ -53,9 +53,7 @@ function CatalogueOverview({ catalogue }: { catalogue: Catalogue }): ReactElemen
             key={department.id}
             icon={getDepartmentIcon(department)}
             title={localize(department, 'name')}
-            subtitle={t('catalogue.serviceCount', {
-              count: getDepartmentServices(catalogue, department.id).length,
-            })}
+            subtitle={describeDepartment(catalogue, department.id)}
             onPress={() => openDepartment(department.id)}
           />
         ))}

@@ -2,11 +2,11 @@ import uniqBy from 'lodash/uniqBy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatApplicationTitle } from './catalogue';
 import { useApplicationsQuery } from '../api/applications';
 import { CardList } from '../components/Card';
 import { Row } from '../components/Row';
 import { type DraftSummary, useDeviceDrafts } from '../drafts/useDeviceDrafts';
-import { localize } from '../i18n';
 import { formatTimestamp } from '../i18n/dates';
 
 export function useDraftSummaries(): DraftSummary[] {
@@ -27,7 +27,7 @@ export function DraftList({ drafts, onOpen }: DraftListProps): ReactElement {
         <Row
           key={draft.id}
           icon="create-outline"
-          title={localize(draft, 'serviceName')}
+          title={formatApplicationTitle(draft)}
           subtitle={t('common.savedAt', { time: formatTimestamp(draft.updatedAt) })}
           onPress={() => onOpen(draft.id)}
         />

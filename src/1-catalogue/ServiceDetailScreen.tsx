@@ -6,6 +6,7 @@ import { DraftList, useDraftSummaries } from './DraftList';
 import { ServiceOverview } from './ServiceOverview';
 import { getNextAccountStep } from '../0-account/useAccountSteps';
 import { useCatalogueQuery } from '../api/catalogue';
+import { useMembershipsQuery } from '../api/licences';
 import { QueryView } from '../components/QueryView';
 import { Screen } from '../components/Screen';
 import { Sheet } from '../components/Sheet';
@@ -24,6 +25,8 @@ export function ServiceDetailScreen({ navigation, route }: ScreenProps<'ServiceD
   const service = query.data?.services.find(({ id }) => id === serviceId);
   const department = query.data?.departments.find(({ id }) => id === service?.departmentId);
   const canApply = service !== undefined && (user === null || user.role === 'applicant');
+  // Loaded here, so that the membership form has them when it opens.
+  useMembershipsQuery({ enabled: canApply && service.kind === 'membership' });
 
   function startApplication(): void {
     setIsChoosingDraft(false);
@@ -42,7 +45,7 @@ export function ServiceDetailScreen({ navigation, route }: ScreenProps<'ServiceD
   }
 
   const applyAction = {
-    label: t('catalogue.apply'),
+    label: t(service?.kind === 'membership' ? 'catalogue.registerOrRenew' : 'catalogue.apply'),
     onPress: drafts.length > 0 ? () => setIsChoosingDraft(true) : startApplication,
   };
 

@@ -4,7 +4,8 @@ import partition from 'lodash/partition';
 import type { Catalogue } from '../api/catalogue';
 import type { Department, DocDef, Service } from '../api/types';
 import type { IconName } from '../components/Icon';
-import { matchesSearch } from '../i18n/text';
+import { localize } from '../i18n';
+import { isolateText, matchesSearch } from '../i18n/text';
 
 export function getDepartmentIcon(department: Department): IconName {
   return department.icon as IconName;
@@ -12,6 +13,24 @@ export function getDepartmentIcon(department: Department): IconName {
 
 export function getDepartmentServices(catalogue: Catalogue, departmentId: string): Service[] {
   return catalogue.services.filter(service => service.departmentId === departmentId);
+}
+
+/** `34 services`, or `Register or renew` for the department of club memberships. */
+export function describeDepartment(catalogue: Catalogue, departmentId: string): string {
+  const services = getDepartmentServices(catalogue, departmentId);
+  return services.length === 1 && services[0]?.kind === 'membership'
+    ? t('catalogue.registerOrRenew')
+    : t('catalogue.serviceCount', { count: services.length });
+}
+
+/** The service's name, followed by the member's in a membership application. */
+export function formatApplicationTitle(application: {
+  serviceNameAr: string;
+  serviceNameEn: string;
+  memberName?: string | null;
+}): string {
+  const serviceName = localize(application, 'serviceName');
+  return application.memberName ? `${serviceName} · ${isolateText(application.memberName)}` : serviceName;
 }
 
 /** Matches either language. Services that match by name come before those that match by description. */

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeProgress } from './describeProgress';
+import { getApplicationRoute } from './getApplicationRoute';
 import { RequestCard } from './RequestCard';
+import { formatApplicationTitle } from '../1-catalogue/catalogue';
 import { useApplicationsQuery } from '../api/applications';
 import type { ApplicationFilter, ApplicationSummary } from '../api/types';
 import { StatusChip } from '../components/Chip';
@@ -13,7 +15,6 @@ import { Screen } from '../components/Screen';
 import type { StateViewProps } from '../components/StateView';
 import { useOpenTab } from '../components/useOpenTab';
 import { type DraftSummary, useDeviceDrafts } from '../drafts/useDeviceDrafts';
-import { localize } from '../i18n';
 import { formatTimestamp } from '../i18n/dates';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -54,13 +55,9 @@ export function MyRequestsScreen({ navigation, route }: ScreenProps<'MyRequests'
       <RequestCard
         overline={application?.reference ?? t('common.savedAt', { time: formatTimestamp(item.updatedAt) })}
         chips={<StatusChip status={status} />}
-        title={localize(item, 'serviceName')}
+        title={formatApplicationTitle(item)}
         detail={application ? describeProgress(application) : t('applications.savedOnDevice')}
-        onPress={() =>
-          navigation.navigate(status === 'draft' ? 'ApplicationForm' : 'RequestDetail', {
-            applicationId: item.id,
-          })
-        }
+        onPress={() => navigation.navigate(getApplicationRoute(status), { applicationId: item.id })}
       />
     );
   }

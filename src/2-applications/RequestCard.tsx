@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../components/Card';
@@ -6,7 +6,7 @@ import { ChipRow } from '../components/Chip';
 import { Text } from '../components/Text';
 import { SPACING } from '../theme';
 
-interface RequestCardProps {
+interface RequestCardProps extends PropsWithChildren {
   overline: string;
   chips: ReactNode;
   title: string;
@@ -14,8 +14,15 @@ interface RequestCardProps {
   onPress(): void;
 }
 
-/** A row of My requests or of the queue. */
-export function RequestCard({ overline, chips, title, detail, onPress }: RequestCardProps): ReactElement {
+/** A row of My requests, of My licences or of the queue. */
+export function RequestCard({
+  overline,
+  chips,
+  title,
+  detail,
+  onPress,
+  children,
+}: RequestCardProps): ReactElement {
   return (
     <Card onPress={onPress}>
       <View style={styles.header}>
@@ -28,6 +35,7 @@ export function RequestCard({ overline, chips, title, detail, onPress }: Request
       <Text variant="caption" color="textSecondary">
         {detail}
       </Text>
+      {children}
     </Card>
   );
 }

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { AnswerList } from './AnswerList';
 import { DocumentList } from './DocumentList';
+import { getApplicationRoute } from './getApplicationRoute';
 import { StatusNotice } from './StatusNotice';
 import { Timeline } from './Timeline';
 import { WithdrawSheet } from './WithdrawSheet';
-import { useApplicationQuery } from '../api/applications';
+import { useApplicationQuery, useCopyApplicationMutation } from '../api/applications';
 import type { Application } from '../api/types';
 import type { Action } from '../components/ActionBar';
 import { LinkButton } from '../components/Button';
@@ -15,6 +16,7 @@ import { QueryView } from '../components/QueryView';
 import { Screen } from '../components/Screen';
 import { Section } from '../components/Section';
 import { Text } from '../components/Text';
+import { showErrorToast } from '../components/toast';
 import { isEditable } from '../drafts/draft';
 import { localize } from '../i18n';
 import { formatAmount } from '../i18n/numbers';
@@ -24,10 +26,18 @@ export function RequestDetailScreen({ navigation, route }: ScreenProps<'RequestD
   const { t } = useTranslation();
   const { applicationId } = route.params;
   const query = useApplicationQuery(applicationId);
+  const copying = useCopyApplicationMutation(applicationId);
   const [isWithdrawing, setIsWithdrawing] = useState(false);
   const application = query.data;
   const canWithdraw = application && (isEditable(application) || application.status === 'submitted');
   const closeSheet = (): void => setIsWithdrawing(false);
+
+  function applyAgain(): void {
+    copying.mutate(undefined, {
+      onSuccess: ({ id, status }) => navigation.replace(getApplicationRoute(status), { applicationId: id }),
+      onError: showErrorToast,
+    });
+  }
 
   function getActions({ status, feeQar, licence }: Application): Action[] {
     if (isEditable({ status })) {
@@ -43,6 +53,10 @@ export function RequestDetailScreen({ navigation, route }: ScreenProps<'RequestD
       return [
         { label, requiresConnection: true, onPress: () => navigation.navigate('Payment', { applicationId }) },
       ];
+    }
+    if (status === 'rejected' || status === 'withdrawn') {
+      const label = t('applications.applyAgain');
+      return [{ label, requiresConnection: true, isBusy: copying.isPending, onPress: applyAgain }];
     }
     return licence
       ? [

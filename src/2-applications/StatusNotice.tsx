@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CorrectionNotice } from './CorrectionNotice';
 import { describeExpectedDecision } from './describeProgress';
 import type { Application } from '../api/types';
 import { STATUS_TONES } from '../components/Chip';
@@ -25,6 +26,8 @@ export function StatusNotice({ application }: { application: Application }): Rea
           message={t('applications.outcomeChannels')}
         />
       );
+    case 'returned':
+      return <CorrectionNotice application={application} />;
     default:
       return (
         <Notice

@@ -10,6 +10,14 @@ export function describeExpectedDecision(expectedDecisionDate: string | null): s
     : t('applications.decisionDelayed');
 }
 
+export function describeExpiry(validTo: string | null): string {
+  if (validTo === null) {
+    return t('common.noExpiry');
+  }
+  const date = formatDate(validTo);
+  return t(countDaysUntil(validTo) < 0 ? 'licences.expiredOn' : 'common.validUntil', { date });
+}
+
 /** The one line that tells the applicant what matters now. */
 export function describeProgress(application: ApplicationSummary): string {
   switch (application.status) {
@@ -19,13 +27,13 @@ export function describeProgress(application: ApplicationSummary): string {
     case 'underReview':
       return describeExpectedDecision(application.expectedDecisionDate);
     case 'returned':
-      return t('applications.needsCorrection');
+      return application.correctionCount > 0
+        ? t('applications.corrections.count', { count: application.correctionCount })
+        : t('applications.needsCorrection');
     case 'awaitingPayment':
       return t('applications.amountDue', { amount: formatAmount(application.feeQar ?? '0') });
     case 'issued':
-      return application.licenceValidTo
-        ? t('common.validUntil', { date: formatDate(application.licenceValidTo) })
-        : t('common.noExpiry');
+      return describeExpiry(application.licenceValidTo);
     case 'rejected':
     case 'withdrawn':
       return formatDate(getCalendarDate(application.updatedAt));

@@ -5,6 +5,7 @@ import { useApplicationQuery } from '../api/applications';
 import { usePaymentStatusQuery } from '../api/payments';
 import { useInvalidateUserQueries } from '../api/queries';
 import type { Action } from '../components/ActionBar';
+import { LinkButton } from '../components/Button';
 import { QueryView } from '../components/QueryView';
 import { Screen } from '../components/Screen';
 import { StateView } from '../components/StateView';
@@ -21,7 +22,10 @@ export function PaymentResultScreen({ navigation, route }: ScreenProps<'PaymentR
   const { t } = useTranslation();
   const { applicationId, paymentId } = route.params;
   const paymentQuery = usePaymentStatusQuery(paymentId);
-  const licenceId = useApplicationQuery(applicationId).data?.licence?.id;
+  const application = useApplicationQuery(applicationId).data;
+  const licenceId = application?.licence?.id;
+  const reference = application?.reference;
+  const receiptUrl = paymentQuery.data?.receiptUrl;
   const invalidateUserQueries = useInvalidateUserQueries();
   const status = paymentQuery.data?.status;
 
@@ -62,7 +66,14 @@ export function PaymentResultScreen({ navigation, route }: ScreenProps<'PaymentR
             message={t(`payments.results.${payment.status}.message`, {
               amount: formatAmount(payment.amountQar),
             })}
-          />
+          >
+            {receiptUrl && reference ? (
+              <LinkButton
+                label={t('payments.viewReceipt')}
+                onPress={() => navigation.navigate('Receipt', { receiptUrl, reference })}
+              />
+            ) : null}
+          </StateView>
         )}
       </QueryView>
     </Screen>

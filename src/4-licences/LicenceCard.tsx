@@ -3,25 +3,33 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
+import { describeValidity } from './describeLicence';
+import { LicenceStateChip } from './LicenceStateChip';
 import type { Licence } from '../api/types';
 import { BrandCard } from '../components/BrandCard';
 import { Logo } from '../components/Logo';
 import { Text } from '../components/Text';
 import { localize } from '../i18n';
-import { formatDate } from '../i18n/dates';
-import { RADIUS, SPACING, useColors } from '../theme';
+import { isolateText } from '../i18n/text';
+import { ColorSchemeContext, RADIUS, SPACING, useColors } from '../theme';
 
 export function LicenceCard({ licence }: { licence: Licence }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   return (
     <BrandCard style={styles.card}>
-      <Logo size={32} color="onBrand" />
+      <View style={styles.header}>
+        <Logo size={32} color="onBrand" />
+        {/* The dark scheme's chips lack contrast with the brand gradient. */}
+        <ColorSchemeContext value="light">
+          <LicenceStateChip state={licence.state} />
+        </ColorSchemeContext>
+      </View>
       <View>
         <Text variant="heading" color="onBrand">
           {localize(licence, 'serviceName')}
         </Text>
-        <Text color="onBrand">{licence.holderName}</Text>
+        <Text color="onBrand">{isolateText(licence.holderName)}</Text>
       </View>
       <View style={styles.footer}>
         <View style={styles.details}>
@@ -32,9 +40,7 @@ export function LicenceCard({ licence }: { licence: Licence }): ReactElement {
             {licence.number}
           </Text>
           <Text variant="caption" color="onBrandSecondary">
-            {licence.validTo
-              ? t('common.validUntil', { date: formatDate(licence.validTo) })
-              : t('common.noExpiry')}
+            {describeValidity(licence)}
           </Text>
         </View>
         <View
@@ -52,6 +58,7 @@ export function LicenceCard({ licence }: { licence: Licence }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.screen, gap: SPACING.lg },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   footer: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
   details: { flex: 1 },
   qrCode: { padding: SPACING.sm, borderRadius: RADIUS },

@@ -1,7 +1,16 @@
 import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { v4 as createUuid } from 'uuid';
 
 import { useApiClient } from './ApiClient';
-import { type PagedQuery, type QueryOptions, useUserPagedQuery, useUserQuery } from './queries';
+import {
+  type Mutation,
+  type PagedQuery,
+  type QueryOptions,
+  useUserMutation,
+  useUserPagedQuery,
+  useUserQuery,
+} from './queries';
 import type { Application, ApplicationFilter, ApplicationSummary, Schemas } from './types';
 
 export const APPLICATION_LISTS_KEY = 'applications';
@@ -26,6 +35,20 @@ export function useApplicationQuery(
     getApplicationKey({ id }),
     () => api.request('get', '/applications/{application_id}', { path: { application_id: id } }),
     { staleTime: 0, ...options },
+  );
+}
+
+/** Starts a draft from a rejected or withdrawn application. A retry yields the same draft. */
+export function useCopyApplicationMutation(id: string): Mutation<Application> {
+  const api = useApiClient();
+  const [draftId] = useState(() => createUuid());
+  return useUserMutation(
+    () =>
+      api.request('post', '/applications/{application_id}/copy', {
+        path: { application_id: id },
+        body: { id: draftId },
+      }),
+    getApplicationKey,
   );
 }
 

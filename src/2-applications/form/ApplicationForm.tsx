@@ -7,11 +7,12 @@ import { Keyboard } from 'react-native';
 import { getNextAccountStep } from '../../0-account/useAccountSteps';
 import type { ServiceDefinition } from '../../api/types';
 import { LinkButton } from '../../components/Button';
-import { convertFieldDef } from '../../components/form/formField';
+import { convertFieldDef, type FormField } from '../../components/form/formField';
 import { FormFields } from '../../components/form/FormFields';
 import { useConfiguredForm } from '../../components/form/useConfiguredForm';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import type { Draft } from '../../drafts/draft';
 import { useDraftServices } from '../../drafts/DraftsProvider';
@@ -19,13 +20,16 @@ import { useSaveDraftMutation } from '../../drafts/hooks';
 import { localize } from '../../i18n';
 import type { AppNavigation } from '../../navigation/routes';
 import { useSignedInUser } from '../../store/hooks';
+import { MembershipFields } from '../membership/MembershipFields';
 import { StatusNotice } from '../StatusNotice';
 import { WithdrawSheet } from '../WithdrawSheet';
 import { ConflictSheet } from './ConflictSheet';
-import { DocumentSlot } from './DocumentSlot';
+import { DocumentSection } from './DocumentSection';
+import { FlaggedItem } from './FlaggedItem';
 import { SaveIndicator } from './SaveIndicator';
 import { SubmitSheet } from './SubmitSheet';
 import { useAutosave } from './useAutosave';
+import { useCorrections } from './useCorrections';
 import type { FormSource } from './useFormSource';
 import { validateDocuments } from './validateDocuments';
 
@@ -35,6 +39,7 @@ interface ApplicationFormProps extends FormSource {
 }
 
 export function ApplicationForm({
+  query,
   application,
   definition,
   loadedDraft,
@@ -53,7 +58,22 @@ export function ApplicationForm({
   const saving = useSaveDraftMutation(draftId);
   const [openSheet, setOpenSheet] = useState<'submit' | 'withdraw' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
+  const corrections = useCorrections({ application, query });
+  const isCorrecting = corrections.flags.length > 0;
   useAutosave(form, draftId);
+
+  function getTitle(): string {
+    if (!isCorrecting) {
+      return localize(definition, 'name');
+    }
+    return corrections.remainingCount > 0
+      ? t('applications.corrections.remaining', { count: corrections.remainingCount })
+      : t('applications.corrections.complete');
+  }
+
+  function renderField(field: FormField, input: ReactElement): ReactElement {
+    return <FlaggedItem {...corrections.getItemProps('field', field.key)}>{input}</FlaggedItem>;
+  }
 
   function saveDraft(): void {
     saving.mutate(undefined, {
@@ -76,7 +96,7 @@ export function ApplicationForm({
   return (
     <FormProvider {...form}>
       <Screen
-        title={localize(definition, 'name')}
+        title={getTitle()}
         trailing={<SaveIndicator draftId={draftId} />}
         actions={[
           {
@@ -88,19 +108,32 @@ export function ApplicationForm({
           { label: t('applications.submit'), onPress: reviewSubmission, requiresConnection: true },
         ]}
       >
+        {isCorrecting && <Text variant="heading">{localize(definition, 'name')}</Text>}
         {application && <StatusNotice application={application} />}
-        <FormFields fields={fields} />
+        {application?.status === 'draft' && application.renewedApplicationId !== null && (
+          <Notice
+            tone="info"
+            title={t('applications.renewalTitle')}
+            message={t('applications.renewalMessage')}
+          />
+        )}
+        {definition.kind === 'membership' ? (
+          <MembershipFields
+            fields={fields}
+            renderField={renderField}
+            definition={definition}
+            application={application}
+          />
+        ) : (
+          <FormFields fields={fields} renderField={renderField} />
+        )}
         {definition.requiredDocs.length > 0 && (
-          <Section title={t('applications.documents')}>
-            {definition.requiredDocs.map(slot => (
-              <DocumentSlot
-                key={slot.key}
-                draftId={draftId}
-                definition={slot}
-                uploaded={documents.find(({ docKey }) => docKey === slot.key)}
-              />
-            ))}
-          </Section>
+          <DocumentSection
+            draft={loadedDraft}
+            slots={definition.requiredDocs}
+            documents={documents}
+            corrections={corrections}
+          />
         )}
         {application?.status !== 'returned' && (
           <LinkButton
@@ -114,7 +147,7 @@ export function ApplicationForm({
           <SubmitSheet
             draftId={draftId}
             definition={definition}
-            documentCount={documents.length}
+            application={application}
             onClose={closeSheet}
           />
         )}

@@ -24,14 +24,24 @@ import { SPACING, useColors } from '../../theme';
 import { convertToRemoteFile, describeFile, getFileIcon } from '../documents';
 import { FileSourceButtons } from './FileSourceButtons';
 import { PendingAttachment } from './PendingAttachment';
+import { ReusableDocuments } from './ReusableDocuments';
+import type { Flag } from './useCorrections';
 
 interface DocumentSlotProps {
   draftId: string;
   definition: DocDef;
   uploaded: ApplicationDocument | undefined;
+  reusableDocuments: ApplicationDocument[];
+  flag: Flag | undefined;
 }
 
-export function DocumentSlot({ draftId, definition, uploaded }: DocumentSlotProps): ReactElement {
+export function DocumentSlot({
+  draftId,
+  definition,
+  uploaded,
+  reusableDocuments,
+  flag,
+}: DocumentSlotProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const slot = { draftId, docKey: definition.key };
@@ -41,6 +51,12 @@ export function DocumentSlot({ draftId, definition, uploaded }: DocumentSlotProp
   const attachment = useDraftSelector(draftId, draft => draft?.attachments[definition.key]);
   const upload = useUpload(slot);
   const label = localize(definition, 'label');
+  const sources = (
+    <>
+      <FileSourceButtons slot={slot} definition={definition} />
+      <ReusableDocuments draftId={draftId} documents={reusableDocuments} />
+    </>
+  );
 
   useEffect(() => clearErrors(path), [attachment, clearErrors, path, uploaded?.id]);
 
@@ -49,12 +65,23 @@ export function DocumentSlot({ draftId, definition, uploaded }: DocumentSlotProp
       ref={frameRef}
       role="group"
       aria-label={label}
-      style={[styles.card, errorCode !== undefined && [styles.invalid, { borderColor: colors.error }]]}
+      style={[
+        styles.card,
+        flag && styles.flagged,
+        errorCode !== undefined && [styles.invalid, { borderColor: colors.error }],
+      ]}
     >
       {attachment ? (
         <PendingAttachment slot={slot} label={label} attachment={attachment} />
       ) : uploaded ? (
-        <UploadedDocument slot={slot} definition={definition} uploaded={uploaded} />
+        <UploadedDocument
+          key={uploaded.id}
+          slot={slot}
+          title={label}
+          uploaded={uploaded}
+          sources={sources}
+          needsReplacement={flag?.changed === false}
+        />
       ) : (
         <View style={styles.details}>
           <View style={styles.heading}>
@@ -63,7 +90,7 @@ export function DocumentSlot({ draftId, definition, uploaded }: DocumentSlotProp
               {describeAcceptedFiles(definition)}
             </Text>
           </View>
-          <FileSourceButtons slot={slot} definition={definition} />
+          {sources}
         </View>
       )}
       {(errorCode !== undefined || upload?.state === 'refused') && (
@@ -88,20 +115,26 @@ function getErrorKey(
   return errorCode === 'upload_pending' ? 'applications.uploadPending' : 'errors.file_type_not_allowed';
 }
 
+interface UploadedDocumentProps {
+  slot: Slot;
+  title: string;
+  uploaded: ApplicationDocument;
+  sources: ReactElement;
+  /** Shows `sources` without a press on Replace. */
+  needsReplacement: boolean;
+}
+
 function UploadedDocument({
   slot,
-  definition,
+  title,
   uploaded,
-}: {
-  slot: Slot;
-  definition: DocDef;
-  uploaded: ApplicationDocument;
-}): ReactElement {
+  sources,
+  needsReplacement,
+}: UploadedDocumentProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
   const { uploader } = useDraftServices();
   const [isReplacing, setIsReplacing] = useState(false);
-  const title = localize(definition, 'label');
 
   return (
     <>
@@ -109,34 +142,33 @@ function UploadedDocument({
         icon={getFileIcon(uploaded.mime)}
         title={title}
         subtitle={describeFile(uploaded)}
-        trailing={<Icon name="checkmark-circle" color="success" />}
+        trailing={!needsReplacement && <Icon name="checkmark-circle" color="success" />}
       />
       <View style={styles.links}>
         <LinkButton
           label={t('applications.view')}
           onPress={() => navigation.navigate('FileViewer', { title, file: convertToRemoteFile(uploaded) })}
         />
-        <LinkButton
-          label={t(isReplacing ? 'common.cancel' : 'applications.replace')}
-          onPress={() => setIsReplacing(!isReplacing)}
-        />
+        {!needsReplacement && (
+          <LinkButton
+            label={t(isReplacing ? 'common.cancel' : 'applications.replace')}
+            onPress={() => setIsReplacing(!isReplacing)}
+          />
+        )}
         <LinkButton
           label={t('applications.remove')}
           color="error"
           onPress={() => uploader.removeDocument(slot).catch(showErrorToast)}
         />
       </View>
-      {isReplacing && (
-        <View style={styles.details}>
-          <FileSourceButtons slot={slot} definition={definition} />
-        </View>
-      )}
+      {(isReplacing || needsReplacement) && <View style={styles.details}>{sources}</View>}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.xs, gap: 0 },
+  flagged: { borderWidth: 0, borderTopStartRadius: 0, borderTopEndRadius: 0 },
   invalid: { borderWidth: 2 },
   heading: { paddingTop: SPACING.md },
   details: { gap: SPACING.md, paddingBottom: SPACING.md },

@@ -3,30 +3,33 @@ import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode } from '../../api/ApiError';
-import type { ServiceDefinition } from '../../api/types';
+import { hasErrorCode, isTransientError } from '../../api/ApiError';
+import type { Application, ServiceDefinition } from '../../api/types';
 import { FactCard } from '../../components/FactCard';
 import { type FormData, showFieldErrors } from '../../components/form/useConfiguredForm';
-import { Hint, RequestError } from '../../components/Notice';
+import { Hint, Notice, RequestError } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { useSubmitDraftMutation } from '../../drafts/hooks';
+import { localize } from '../../i18n';
 import { formatFee } from '../../i18n/numbers';
+import { isolateLeftToRight } from '../../i18n/text';
 import type { AppNavigation } from '../../navigation/routes';
 import { AnswerList } from '../AnswerList';
 
 interface SubmitSheetProps {
   draftId: string;
   definition: ServiceDefinition;
-  documentCount: number;
+  application: Application | undefined;
   onClose(): void;
 }
 
 /** The summary that the applicant confirms. */
-export function SubmitSheet({ draftId, definition, documentCount, onClose }: SubmitSheetProps): ReactElement {
+export function SubmitSheet({ draftId, definition, application, onClose }: SubmitSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
   const form = useFormContext<FormData>();
   const submission = useSubmitDraftMutation();
+  const unchangedFlags = application?.flags.filter(flag => !flag.changed) ?? [];
 
   function submitDraft(): void {
     submission.mutate(draftId, {
@@ -56,10 +59,22 @@ export function SubmitSheet({ draftId, definition, documentCount, onClose }: Sub
       ]}
     >
       <RequestError error={submission.error} />
+      {submission.isError && isTransientError(submission.error) && application?.reference ? (
+        <Hint
+          text={t('applications.failedReference', { reference: isolateLeftToRight(application.reference) })}
+        />
+      ) : null}
+      {unchangedFlags.length > 0 && (
+        <Notice
+          tone="warning"
+          title={t('applications.corrections.unchanged')}
+          message={unchangedFlags.map(flag => localize(flag, 'label')).join(t('common.listSeparator'))}
+        />
+      )}
       <AnswerList fields={definition.fields} values={form.getValues('values')} />
       <FactCard
         facts={[
-          { label: t('applications.documents'), value: String(documentCount) },
+          { label: t('applications.documents'), value: String(application?.documents.length ?? 0) },
           { label: t('applications.feeIfApproved'), value: formatFee(definition.feeQar) },
         ]}
       />

@@ -76,7 +76,8 @@ function isSuperseded(draft: Draft, application: Application): boolean {
 /** A company's name and registration number do not fit a field that asks for a person. */
 function getPrefilledValues(definition: ServiceDefinition, user: User): FormValues {
   const prefilledFields = user.idType === 'personal' ? definition.fields : [];
-  return Object.fromEntries(
+  const profileValues = Object.fromEntries(
     prefilledFields.flatMap(({ key, prefill }) => (prefill ? [[key, user[prefill]]] : [])),
   );
+  return definition.kind === 'membership' ? { ...profileValues, membership_type: 'new' } : profileValues;
 }

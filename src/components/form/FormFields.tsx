@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DateField } from './DateField';
@@ -8,12 +8,23 @@ import { SelectField } from './SelectField';
 import { TextField } from './TextField';
 import { SPACING } from '../../theme';
 
+export interface FormFieldsProps {
+  fields: FormField[];
+  /** Wraps or replaces the `input` of a field. */
+  renderField?(field: FormField, input: ReactElement): ReactElement;
+}
+
 /** The one form: an input for each configured field. It needs a `FormProvider` above it. */
-export function FormFields({ fields }: { fields: FormField[] }): ReactElement {
+export function FormFields({
+  fields,
+  renderField = (_field, input) => input,
+}: FormFieldsProps): ReactElement {
   return (
     <View style={styles.fields}>
       {fields.map(field => (
-        <Field key={field.key} field={field} path={`values.${field.key}`} />
+        <Fragment key={field.key}>
+          {renderField(field, <Field field={field} path={`values.${field.key}`} />)}
+        </Fragment>
       ))}
     </View>
   );

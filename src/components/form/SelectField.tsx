@@ -29,6 +29,7 @@ export function SelectField({ field, path }: FieldProps): ReactElement {
   }
 
   function selectOption(optionKey: string): void {
+    field.onSelect?.(optionKey);
     control.onChange(optionKey);
     closeSheet();
   }

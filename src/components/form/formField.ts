@@ -16,6 +16,8 @@ export interface FormField extends Partial<
   /** Replaces the generic text of the `invalid` error. */
   invalidMessage?: string;
   inputProps?: TextInputProps;
+  /** Called before a select's value changes, so that dependent values are saved with that change. */
+  onSelect?(optionKey: string): void;
 }
 
 export function convertFieldDef(definition: FieldDef): FormField {

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { useReuseDocumentMutation } from '../../api/documents';
+import type { ApplicationDocument } from '../../api/types';
+import { useIsOnline } from '../../api/useIsOnline';
+import { LinkButton } from '../../components/Button';
+import { RequestError } from '../../components/Notice';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { useDraftServices } from '../../drafts/DraftsProvider';
+import { formatDate, getCalendarDate } from '../../i18n/dates';
+import { isolateText } from '../../i18n/text';
+import type { AppNavigation } from '../../navigation/routes';
+import { SPACING, useColors } from '../../theme';
+import { convertToRemoteFile, getFileIcon } from '../documents';
+
+interface ReusableDocumentsProps {
+  draftId: string;
+  /** Newest first. */
+  documents: ApplicationDocument[];
+}
+
+/** Offers the user's earlier documents for one slot: the newest at once, and the others on request. */
+export function ReusableDocuments({ draftId, documents }: ReusableDocumentsProps): ReactElement | null {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const navigation = useNavigation<AppNavigation>();
+  const isOnline = useIsOnline();
+  const { synchronizer } = useDraftServices();
+  const reuse = useReuseDocumentMutation(draftId, () => synchronizer.synchronizeDraft(draftId));
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  if (documents.length === 0 || !isOnline) {
+    return null;
+  }
+  return (
+    <View style={[styles.offers, { borderColor: colors.border }]}>
+      <Text variant="caption" color="textSecondary">
+        {t('applications.reuse.title')}
+      </Text>
+      {(isExpanded ? documents : documents.slice(0, 1)).map(source => (
+        <Row
+          key={source.id}
+          icon={getFileIcon(source.mime)}
+          tone="neutral"
+          title={isolateText(source.fileName)}
+          subtitle={t('applications.reuse.addedOn', { date: formatDate(getCalendarDate(source.uploadedAt)) })}
+          onPress={() =>
+            navigation.navigate('FileViewer', { title: source.fileName, file: convertToRemoteFile(source) })
+          }
+          trailing={
+            reuse.isPending && reuse.variables.id === source.id ? (
+              <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
+            ) : (
+              <LinkButton
+                label={t('applications.reuse.use')}
+                isDisabled={reuse.isPending}
+                onPress={() => reuse.mutate(source)}
+              />
+            )
+          }
+        />
+      ))}
+      {!isExpanded && documents.length > 1 && (
+        <LinkButton label={t('applications.reuse.showOlder')} onPress={() => setIsExpanded(true)} />
+      )}
+      <RequestError error={reuse.error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  offers: { marginTop: SPACING.xs, paddingTop: SPACING.md, borderTopWidth: 1 },
+});

@@ -1,0 +1,69 @@
+import findLast from 'lodash/findLast';
+import sortBy from 'lodash/sortBy';
+import type { ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
+
+import { MembershipTypeField } from './MembershipTypeField';
+import { useMembershipsQuery } from '../../api/licences';
+import type { Application, ServiceDefinition } from '../../api/types';
+import { FormFields, type FormFieldsProps } from '../../components/form/FormFields';
+import type { FormData } from '../../components/form/useConfiguredForm';
+import { getPartValues, getText } from '../../components/form/validation';
+
+interface MembershipFieldsProps extends Required<FormFieldsProps> {
+  definition: ServiceDefinition;
+  application: Application | undefined;
+}
+
+/** The form's fields for a service of kind `membership`, whose field keys the server guarantees. */
+export function MembershipFields({
+  fields,
+  renderField,
+  definition,
+  application,
+}: MembershipFieldsProps): ReactElement {
+  const form = useFormContext<FormData>();
+  const memberships = useMembershipsQuery().data ?? [];
+  const clubs = definition.fields.find(({ key }) => key === 'club')?.options ?? [];
+  const addressParts = fields.find(({ key }) => key === 'address')?.parts ?? [];
+
+  function getClubAddress(clubKey: string): Record<string, string> {
+    return (
+      findLast(memberships, { clubKey })?.address ?? clubs.find(club => club.key === clubKey)?.address ?? {}
+    );
+  }
+
+  /** Keeps an address that the user has typed. */
+  function prefillAddress(clubKey: string): void {
+    const values = form.getValues('values');
+    const address = getPartValues(values, 'address');
+    const previousAddress = getClubAddress(getText(values, 'club'));
+    if (addressParts.every(({ key }) => ['', previousAddress[key]].includes(getText(address, key)))) {
+      const clubAddress = getClubAddress(clubKey);
+      addressParts.forEach(({ key }) => form.setValue(`values.address.${key}`, clubAddress[key] ?? ''));
+      form.clearErrors('values.address');
+    }
+  }
+
+  // The type comes first, because a renewal answers every other field.
+  const orderedFields = sortBy(fields, ({ key }) => key !== 'membership_type').map(field =>
+    field.key === 'club' ? { ...field, onSelect: prefillAddress } : field,
+  );
+  const isNewDraft = !application?.reference && !application?.renewedApplicationId;
+
+  return (
+    <FormFields
+      fields={orderedFields}
+      renderField={(field, input) =>
+        renderField(
+          field,
+          field.key === 'membership_type' ? (
+            <MembershipTypeField field={field} offersMemberships={isNewDraft} />
+          ) : (
+            input
+          ),
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Licence } from '../api/types';
+import { Chip } from '../components/Chip';
+import type { Tone } from '../theme';
+
+const STATE_TONES: Record<Licence['state'], Tone> = {
+  valid: 'success',
+  expiresSoon: 'warning',
+  notYetValid: 'info',
+  expired: 'neutral',
+  revoked: 'error',
+};
+
+export function LicenceStateChip({ state }: Pick<Licence, 'state'>): ReactElement {
+  const { t } = useTranslation();
+  return <Chip label={t(`licences.states.${state}`)} tone={STATE_TONES[state]} />;
+}
