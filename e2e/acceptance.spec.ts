@@ -131,6 +131,28 @@ test('9: a membership form with zone 0 shows the zone error', async ({ openPhone
   await expect(phone.getButton('Submit request')).toBeHidden();
 });
 
+test('10: offline, Home shows cached news and when it was updated, and Submit is disabled', async ({
+  openPhone,
+}) => {
+  const account = await Account.createApplicant();
+  await createApplication(account, 'draft');
+  const phone = await openPhone({ account });
+  const [homeResponse] = await Promise.all([phone.page.waitForResponse(/\/home$/), phone.page.reload()]);
+  const { news }: Schemas['HomeResponse'] = await homeResponse.json();
+  const newsCard = phone.getRow(news[0]?.titleEn ?? 'the latest news item');
+  await expect(newsCard).toBeVisible();
+  await phone.openRequest(SERVICE_NAME);
+  await expect(phone.getButton('Submit')).toBeEnabled();
+  await phone.goBack();
+
+  await phone.page.context().setOffline(true);
+  await phone.tapTab('Home');
+  await expect(newsCard).toBeVisible();
+  await expect(phone.getText(/Last updated today, [0-9]+:[0-9]{2}/)).toBeVisible();
+  await phone.openRequest(SERVICE_NAME);
+  await expect(phone.getButton('Submit')).toBeDisabled();
+});
+
 test('11: Arabic mirrors the layout and names the services in Arabic', async ({ openPhone }) => {
   const phone = await openPhone();
   await phone.tapButton('Settings');
