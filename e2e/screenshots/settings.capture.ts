@@ -22,7 +22,7 @@ defineCapture('settings', async ({ openPhone, captureScreen }) => {
   await phone.goBack();
   await phone.tapButton(t('settings.title'));
   await phone.page.getByRole('switch').first().waitFor();
-  await captureScreen(phone, 'settings');
+  await captureScreen(phone, 'settings-notifications');
   await phone.tapRow(t('settings.ministry'));
   await captureScreen(phone, 'ministry');
   await phone.goBack();

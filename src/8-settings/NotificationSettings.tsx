@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native';
 
 import { usePushPermissionQuery, useRequestPushPermissionMutation } from '../7-notifications/pushPermission';
 import { usePreferencesQuery, useUpdatePreferencesMutation } from '../api/notifications';
@@ -8,17 +7,15 @@ import { useIsOnline } from '../api/useIsOnline';
 import { Button } from '../components/Button';
 import { CardList } from '../components/Card';
 import { Hint, RequestError } from '../components/Notice';
-import { Row } from '../components/Row';
 import { Section } from '../components/Section';
+import { SwitchRow } from '../components/SwitchRow';
 import { showErrorToast } from '../components/toast';
 import { useAdapters } from '../platform/AdaptersContext';
-import { useColors } from '../theme';
 
 const PREFERENCE_NAMES = ['pushEnabled', 'expiryRemindersEnabled'] as const;
 
 export function NotificationSettings(): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
   const isOnline = useIsOnline();
   const query = usePreferencesQuery();
   const update = useUpdatePreferencesMutation();
@@ -28,23 +25,14 @@ export function NotificationSettings(): ReactElement {
     <Section title={t('settings.notifications')}>
       <CardList>
         {PREFERENCE_NAMES.map(name => (
-          <Row
+          <SwitchRow
             key={name}
             title={t(`settings.${name}.title`)}
             subtitle={t(`settings.${name}.detail`)}
-            trailing={
-              preferences && (
-                <Switch
-                  aria-label={t(`settings.${name}.title`)}
-                  value={preferences[name]}
-                  disabled={!isOnline || update.isPending}
-                  trackColor={{ true: colors.primary, false: colors.inputBorder }}
-                  thumbColor={colors.onBrand}
-                  onValueChange={value =>
-                    update.mutate({ ...preferences, [name]: value }, { onError: showErrorToast })
-                  }
-                />
-              )
+            isOn={preferences?.[name]}
+            isDisabled={!isOnline || update.isPending}
+            onChange={isOn =>
+              preferences && update.mutate({ ...preferences, [name]: isOn }, { onError: showErrorToast })
             }
           />
         ))}

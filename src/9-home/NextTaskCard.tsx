@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getNextAccountStep } from '../0-account/useAccountSteps';
 import { useActionCountsQuery } from '../api/applications';
-import { useQueueCountsQuery } from '../api/queueCounts';
+import { useQueueCountsQuery } from '../api/review';
 import type { User } from '../api/types';
 import { BrandCard } from '../components/BrandCard';
 import { Icon } from '../components/Icon';

@@ -11,6 +11,7 @@ import { TYPOGRAPHY } from '../../theme';
 
 const MAX_LENGTHS = { title: 160, venue: 160, body: 10_000, description: 10_000 };
 const TEXT_ATTRIBUTES = { news: ['title', 'body'], events: ['title', 'venue', 'description'] } as const;
+const LONG_TEXT_MIN_HEIGHT = 180;
 const QATAR_UTC_OFFSET = '+03:00';
 
 export interface FieldGroup {
@@ -33,6 +34,7 @@ function getTextGroup(kind: ContentKind, language: Language): FieldGroup {
         fontFamily: TYPOGRAPHY[language].body.fontFamily,
         writingDirection: getDirection(language),
         textAlign: isArabic ? 'right' : 'left',
+        ...((attribute === 'body' || attribute === 'description') && { minHeight: LONG_TEXT_MIN_HEIGHT }),
       } as const;
       return {
         key,
