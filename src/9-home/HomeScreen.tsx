@@ -32,7 +32,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
 
   return (
     <Screen
-      query={{ ...homeQuery, refetch: () => queryClient.refetchQueries({ type: 'active' }) }}
+      query={{
+        ...homeQuery,
+        dataUpdatedAt: homeQuery.dataUpdatedAt || catalogueQuery.dataUpdatedAt,
+        refetch: () => queryClient.refetchQueries({ type: 'active' }),
+      }}
       leading={
         <View style={styles.brand}>
           <Logo size={32} color="onPrimaryContainer" />
