@@ -21,7 +21,15 @@ interface StoredState {
 
 /** Restores the settings and the user, and stores them again after each change. */
 export async function createStore(storage: KeyValueStorage): Promise<AppStore> {
-  const store = configureStore({ reducer: rootReducer });
+  const store = configureStore({
+    reducer: rootReducer,
+    // The development checks stay on. Their duration warning measures the machine's load, not this small state.
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        immutableCheck: { warnAfter: Infinity },
+        serializableCheck: { warnAfter: Infinity },
+      }),
+  });
   const storedText = await storage.getItem(STORAGE_KEY);
   if (storedText === null) {
     store.dispatch(updateSettings({ firstLaunchStep: 'language', isPushPromptPending: true }));
