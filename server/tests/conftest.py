@@ -64,9 +64,12 @@ async def resources(app):
     mailbox.sent_messages.clear()
     apple.authorized_users.clear()
     async with app.state.resources.session_factory.begin() as session:
-        for table in reversed(Base.metadata.sorted_tables):
-            if table.name not in CATALOGUE_TABLES:
-                await session.execute(text(f"DELETE FROM {table.name}"))
+        tables = [
+            table for table in reversed(Base.metadata.sorted_tables) if table.name not in CATALOGUE_TABLES
+        ]
+        # One statement, in the place of a round trip for each table.
+        deletions = " ".join(f"DELETE FROM {table.name};" for table in tables)
+        await session.execute(text(f"DO $$ BEGIN {deletions} END $$"))
 
 
 @pytest.fixture

@@ -3,10 +3,11 @@
 import asyncio
 import socket
 from datetime import timedelta
+from pathlib import Path
 from uuid import UUID, uuid4
 
 import httpx2
-from sqlalchemy import select, update
+from sqlalchemy import func, select, update
 from typer.testing import CliRunner
 
 from dev.samples import create_sample_pdf
@@ -61,12 +62,23 @@ async def decide_application(client, application, decision, **body):
     return await client.post(path, json={"version": application["version"], **body})
 
 
+async def get_application(client, application):
+    return await client.get_json(f"/applications/{application['id']}")
+
+
+async def count_rows(session, model, *conditions):
+    return await session.scalar(select(func.count()).select_from(model).where(*conditions))
+
+
+async def upload_file(client, application, content, file_name="lease.pdf", doc_key="lease"):
+    path = f"/applications/{application['id']}/documents"
+    return await client.post(path, data={"docKey": doc_key}, files={"file": (file_name, content)})
+
+
 async def upload_lease(client, application):
-    files = {"file": ("new-lease.pdf", create_sample_pdf("New lease"))}
-    response = await client.post(
-        f"/applications/{application['id']}/documents", data={"docKey": "lease"}, files=files
-    )
-    response.raise_for_status()
+    (
+        await upload_file(client, application, create_sample_pdf("New lease"), "new-lease.pdf")
+    ).raise_for_status()
 
 
 async def start_renewal(client, licence):
@@ -159,6 +171,9 @@ class Factory:
                         update(model).where(model.application_id == UUID(application["id"])).values(term)
                     )
         return await applicant.get_json(f"/licences/{application['licence']['id']}")
+
+    def list_stored_files(self):
+        return {path for path in Path(self.resources.settings.storage_url).rglob("*") if path.is_file()}
 
     async def deliver_outbox(self):
         """Do the worker's job for every outbox row."""

@@ -6,6 +6,7 @@ from http import HTTPStatus
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 from starlette.requests import ClientDisconnect
 
@@ -79,6 +80,11 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_disconnect(_request: Request, _error: ClientDisconnect) -> JSONResponse:
         error = ApiError("bad_request", "client disconnected before the body was complete")
         return _create_response(HTTPStatus.BAD_REQUEST, error)
+
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_pool_timeout(_request: Request, _error: PoolTimeoutError) -> JSONResponse:
+        error = ApiError("server_busy", "no database connection became free in time")
+        return _create_response(HTTPStatus.SERVICE_UNAVAILABLE, error)
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:

@@ -65,6 +65,7 @@ class OutboxMessage(Entity):
     created_at: Mapped[datetime] = mapped_column(default=get_now)
     attempt_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime | None] = mapped_column(default=get_now)
+    requeued_at: Mapped[datetime | None]
     delivered_at: Mapped[datetime | None]
     last_error: Mapped[str | None]
 

@@ -4,7 +4,7 @@ import logging
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from maydan.core.clock import get_now
@@ -23,6 +23,7 @@ FIRST_RETRY_DELAY = timedelta(seconds=15)
 MAX_RETRY_DELAY = timedelta(minutes=30)
 RETRY_PERIOD = timedelta(hours=24)
 REQUEUE_BATCH_SIZE = 1000
+MAX_REQUEUE_INTERVAL = timedelta(minutes=5)
 _MAX_BACKOFF_EXPONENT = 10
 
 
@@ -72,12 +73,28 @@ async def deliver_message(session: AsyncSession, resources: Resources, message_i
 
 
 async def requeue_due_messages(session: AsyncSession) -> None:
-    """Queue the retries that are due, and the rows whose task was lost."""
-    message_ids = await session.scalars(
+    """Queue the retries that are due, and the rows whose task was lost.
+
+    A row that stays due is queued again at doubling intervals. Its task may only be waiting behind a
+    backlog, which a duplicate on every run would make grow faster than the workers drain it.
+    """
+    now = get_now()
+    interval = func.least(OutboxMessage.requeued_at - OutboxMessage.next_attempt_at, MAX_REQUEUE_INTERVAL)
+    due_ids = (
         select(OutboxMessage.id)
-        .where(OutboxMessage.next_attempt_at <= get_now())
+        .where(
+            OutboxMessage.next_attempt_at <= now,
+            or_(OutboxMessage.requeued_at.is_(None), OutboxMessage.requeued_at + interval <= now),
+        )
         .order_by(OutboxMessage.next_attempt_at)
         .limit(REQUEUE_BATCH_SIZE)
+        .with_for_update(skip_locked=True)
+    )
+    message_ids = await session.scalars(
+        update(OutboxMessage)
+        .where(OutboxMessage.id.in_(due_ids))
+        .values(requeued_at=now)
+        .returning(OutboxMessage.id)
     )
     for message_id in message_ids:
         enqueue_after_commit(session, DELIVER_MESSAGE_TASK, message_id)

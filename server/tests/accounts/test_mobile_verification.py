@@ -1,25 +1,17 @@
-import re
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import select
 
-from dev.fakes.mailbox import sent_messages
-from tests.accounts.support import update_profile
+from maydan.accounts.models import MobileAttemptCounter, MobileCode
+from maydan.core.rate_limit import RateLimitCounter
+from tests.accounts.support import request_code, update_profile, verify_code
 from tests.support import get_error
 
 
 @pytest.fixture
 async def applicant(factory):
     return await factory.create_applicant(mobile_verified=False)
-
-
-async def request_code(client):
-    (await client.post("/me/mobile/code")).raise_for_status()
-    return re.search("[0-9]{6}", sent_messages[-1].text)[0]
-
-
-async def verify_code(client, code):
-    return await client.post("/me/mobile/verify", json={"code": code})
 
 
 async def submit_wrong_codes(client, count):
@@ -73,3 +65,35 @@ async def test_sixth_send_within_an_hour_is_refused(applicant):
     for _ in range(5):
         await request_code(applicant)
     assert get_error(await applicant.post("/me/mobile/code")) == (429, "rate_limited")
+
+
+async def test_eleventh_send_to_a_number_is_refused_for_any_account(factory):
+    clients = [await factory.create_applicant() for _ in range(3)]
+    for client in clients[:2] * 5:
+        await request_code(client)
+    assert get_error(await clients[2].post("/me/mobile/code")) == (429, "rate_limited")
+
+
+async def test_code_is_bound_to_its_account(factory, applicant, session):
+    code = await request_code(applicant)
+    stored_code = await session.get_one(MobileCode, applicant.user.id)
+    other_applicant = await factory.create_applicant()
+    stored_code.user_id = other_applicant.user.id
+    await session.commit()
+    assert get_error(await verify_code(other_applicant, code)) == (422, "mobile_code_wrong")
+
+
+async def test_counters_hold_no_plain_number(applicant, session):
+    await request_code(applicant)
+    columns = (MobileAttemptCounter.mobile_signature, RateLimitCounter.key)
+    keys = [key for column in columns for key in await session.scalars(select(column))]
+    assert keys
+    assert "33123456" not in "".join(keys)
+
+
+async def test_account_deletion_does_not_unlock_the_number(factory, applicant):
+    await request_code(applicant)
+    await submit_wrong_codes(applicant, 5)
+    await applicant.delete("/me")
+    next_applicant = await factory.create_applicant()
+    assert get_error(await next_applicant.post("/me/mobile/code")) == (429, "mobile_locked")

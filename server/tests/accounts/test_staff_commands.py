@@ -3,8 +3,10 @@ import asyncio
 import pytest
 from typer.testing import CliRunner
 
+from maydan.accounts.models import Role
 from maydan.cli import cli
 from tests.accounts.support import sign_in_user
+from tests.support import decide_application
 
 pytestmark = pytest.mark.usefixtures("resources")
 
@@ -32,3 +34,35 @@ async def test_removal_takes_effect_on_an_existing_session(visitor):
     visitor.headers["Authorization"] = f"Bearer {(await sign_in_user(visitor)).json()['accessToken']}"
     await run_staff_command("remove", "user@example.com")
     assert (await visitor.get("/review/queue")).status_code == 403
+
+
+async def test_second_invitation_does_not_change_a_staff_role(visitor):
+    await run_staff_command(*INVITE_ARGUMENTS, "--department", "SPT")
+    await sign_in_user(visitor)
+    await run_staff_command("invite", "renamed@example.com", "--name", "Fahad", "--role", "editor")
+    response = await sign_in_user(visitor, sub="user@example.com", email="renamed@example.com")
+    assert response.json()["user"]["role"] == "reviewer"
+
+
+@pytest.fixture
+async def released_application(factory, visitor, applicant):
+    """An application whose reviewer was removed while it was under review."""
+    await run_staff_command(*INVITE_ARGUMENTS, "--department", "PUB")
+    await sign_in_user(visitor)
+    application = await factory.create_application(applicant, "underReview")
+    await run_staff_command("remove", "user@example.com")
+    return application
+
+
+async def test_removed_reviewers_application_is_listed_as_unassigned(released_application, factory):
+    colleague = await factory.create_staff(Role.REVIEWER, "PUB")
+    page = await colleague.get_json("/review/queue", filter="unassigned")
+    assert [item["id"] for item in page["items"]] == [released_application["id"]]
+
+
+@pytest.mark.parametrize("action", ["open", "reassign"])
+async def test_colleague_decides_a_removed_reviewers_application(released_application, factory, action):
+    colleague = await factory.create_staff(Role.REVIEWER, "PUB")
+    review = await colleague.get_json(f"/review/applications/{released_application['id']}")
+    review = (await decide_application(colleague, review, action)).json()
+    assert (await decide_application(colleague, review, "approve")).status_code == 200

@@ -6,17 +6,12 @@ from PIL import ExifTags, Image
 from pypdf import PdfWriter
 
 from dev.samples import create_sample_pdf, create_sample_photo
-from tests.support import get_error
+from tests.support import get_error, upload_file
 
 
 @pytest.fixture
 async def draft(factory, applicant):
     return await factory.create_application(applicant)
-
-
-async def upload_file(client, application, content, file_name="lease.pdf", doc_key="lease"):
-    path = f"/applications/{application['id']}/documents"
-    return await client.post(path, data={"docKey": doc_key}, files={"file": (file_name, content)})
 
 
 async def download_image(client, upload_response):
@@ -118,3 +113,28 @@ async def test_submitted_document_outlives_its_replacement(reviewer, factory, ap
     application = await factory.create_application(applicant, "returned")
     await upload_file(applicant, application, create_sample_pdf())
     assert (await reviewer.get(application["documents"][0]["fileUrl"])).status_code == 200
+
+
+async def test_replaced_draft_file_is_deleted(factory, applicant, draft):
+    file_count = len(factory.list_stored_files())
+    await upload_file(applicant, draft, create_sample_pdf())
+    assert len(factory.list_stored_files()) == file_count
+
+
+async def test_removed_draft_file_is_deleted(factory, applicant, draft):
+    file_count = len(factory.list_stored_files())
+    await applicant.delete(f"/applications/{draft['id']}/documents/lease")
+    assert len(factory.list_stored_files()) == file_count - 1
+
+
+async def test_malformed_multipart_body_responds_400(applicant, draft):
+    headers = {"Content-Type": "multipart/form-data; boundary=x"}
+    response = await applicant.post(
+        f"/applications/{draft['id']}/documents", content=b"text", headers=headers
+    )
+    assert get_error(response) == (400, "bad_request")
+
+
+async def test_upload_keeps_the_version(applicant, draft):
+    await upload_file(applicant, draft, create_sample_pdf())
+    assert (await applicant.get_json(f"/applications/{draft['id']}"))["version"] == draft["version"]

@@ -1,4 +1,7 @@
+from unittest.mock import Mock
+
 from sqlalchemy import select
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from maydan.applications.models import Submission
@@ -38,3 +41,11 @@ async def test_oversized_json_body_responds_413(visitor):
 async def test_malformed_cursor_responds_422(applicant):
     response = await applicant.get("/applications", params={"cursor": "مؤشر"})
     assert get_field_errors(response) == {"cursor": "invalid"}
+
+
+async def test_exhausted_connection_pool_responds_503(app, applicant, monkeypatch):
+    pool = app.state.resources.autocommit_engine.pool
+    monkeypatch.setattr(pool, "connect", Mock(side_effect=PoolTimeoutError))
+    response = await applicant.post("/notifications/read")
+    monkeypatch.undo()
+    assert get_error(response) == (503, "server_busy")

@@ -1,12 +1,16 @@
 from datetime import timedelta
+from unittest.mock import AsyncMock, Mock
 
 import pytest
 from sqlalchemy import select
 
 from dev.fakes.mailbox import sent_messages
+from maydan.core.clock import get_now
 from maydan.core.text import Language
+from maydan.notifications import outbox
 from maydan.notifications.models import Channel, OutboxMessage
-from tests.support import find_free_port
+from tests.accounts.support import update_profile
+from tests.support import count_rows, decide_application, find_free_port
 
 
 @pytest.fixture
@@ -63,3 +67,41 @@ async def test_retries_end_after_24_hours(factory, applicant, stop_smtp, session
     await factory.deliver_outbox()
     message = await session.scalar(select(OutboxMessage).where(OutboxMessage.channel == Channel.EMAIL))
     assert (message.next_attempt_at, message.delivered_at) == (None, None)
+
+
+async def test_outcome_sms_goes_to_the_submitted_number_while_a_new_one_is_unverified(factory, applicant):
+    application = await factory.create_application(applicant, "submitted")
+    (await update_profile(applicant, mobile="55123456")).raise_for_status()
+    await factory.advance_application(applicant, application, "rejected")
+    await factory.deliver_outbox()
+    assert [message.recipient for message in sent_messages if message.channel == "sms"] == [
+        "+97433123456"
+    ] * 2
+
+
+async def test_deleted_account_gets_no_outcome_message(factory, applicant, reviewer, session):
+    application = await factory.create_application(applicant, "underReview")
+    await applicant.delete("/me")
+    (await decide_application(reviewer, application, "approve")).raise_for_status()
+    assert await count_rows(session, OutboxMessage) == 0
+
+
+async def test_unexpected_delivery_error_backs_off(factory, applicant, session, monkeypatch):
+    await factory.create_application(applicant, "submitted")
+    monkeypatch.setattr(outbox, "send_message", AsyncMock(side_effect=ValueError))
+    await factory.deliver_outbox()
+    assert await count_rows(session, OutboxMessage, OutboxMessage.next_attempt_at > get_now()) == 2
+
+
+async def test_waiting_message_is_requeued_at_doubling_intervals(
+    factory, applicant, session, monkeypatch, time_machine
+):
+    time_machine.move_to(get_now(), tick=False)
+    await factory.create_application(applicant, "submitted")
+    requeue_counts = []
+    for _ in range(8):
+        time_machine.shift(timedelta(seconds=15))
+        monkeypatch.setattr(outbox, "enqueue_after_commit", enqueue := Mock())
+        await outbox.requeue_due_messages(session)
+        requeue_counts.append(enqueue.call_count)
+    assert requeue_counts == [2, 2, 0, 2, 0, 0, 0, 2]

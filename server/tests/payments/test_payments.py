@@ -1,28 +1,23 @@
+from datetime import timedelta
+from unittest.mock import AsyncMock
 from uuid import UUID
 
 import pytest
 
-from dev.fakes.payment_gateway import sign_message
-from maydan.payments.gateway import HttpPaymentGateway, PaymentReport
-from maydan.payments.models import Payment
+from maydan.applications import transitions
+from maydan.applications.models import Application
+from maydan.core.errors import UpstreamError
+from maydan.licences.models import Licence
+from maydan.payments import settlement
+from maydan.payments.gateway import HttpPaymentGateway
+from maydan.payments.models import Payment, PaymentStatus
 from maydan.payments.settlement import reconcile_payment
-from tests.support import get_error
+from tests.payments.support import send_callback, start_checkout
+from tests.support import count_rows, get_error
 
 
 async def get_status(client, application):
     return (await client.get_json(f"/applications/{application['id']}"))["status"]
-
-
-async def send_callback(client, checkout, status, amount="150.00", currency="QAR", headers=None):
-    report = PaymentReport(
-        payment_id=checkout["payment"]["id"],
-        gateway_ref="GW-1",
-        status=status,
-        amount=amount,
-        currency=currency,
-    )
-    body, signed_headers = sign_message(report)
-    return await client.post("/payments/callback", content=body, headers=signed_headers | (headers or {}))
 
 
 @pytest.mark.parametrize(
@@ -97,3 +92,36 @@ async def test_periodic_query_issues_after_a_lost_callback(
     await reconcile_payment(session, HttpPaymentGateway(resources), UUID(checkout["payment"]["id"]))
     await session.commit()
     assert await get_status(applicant, application) == "issued"
+
+
+@pytest.mark.parametrize(
+    ("status", "age_minutes", "is_queried"),
+    [("pending", 600, True), ("failed", 59, True), ("failed", 61, False), ("paid", 0, False)],
+)
+async def test_periodic_task_queries_payments_that_may_yet_succeed(
+    visitor, checkout, session, monkeypatch, time_machine, status, age_minutes, is_queried
+):
+    await send_callback(visitor, checkout, status)
+    time_machine.shift(timedelta(minutes=age_minutes))
+    queried_ids = []
+    monkeypatch.setattr(
+        settlement, "enqueue_after_commit", lambda *arguments: queried_ids.append(arguments[2])
+    )
+    await settlement.enqueue_pending_payments(session)
+    assert (UUID(checkout["payment"]["id"]) in queried_ids) == is_queried
+
+
+async def test_payment_row_commits_before_the_gateway_is_called(applicant, application, session, monkeypatch):
+    error = UpstreamError("gateway_unavailable", "connection refused")
+    monkeypatch.setattr(HttpPaymentGateway, "create_hosted_page", AsyncMock(side_effect=error))
+    response = await start_checkout(applicant, application)
+    assert (response.status_code, await count_rows(session, Payment)) == (503, 1)
+
+
+async def test_failure_during_issuance_commits_nothing(visitor, application, checkout, session, monkeypatch):
+    monkeypatch.setattr(transitions, "publish_application_change", AsyncMock(side_effect=ConnectionError))
+    response = await send_callback(visitor, checkout, "paid")
+    paid_count = await count_rows(session, Payment, Payment.status == PaymentStatus.PAID)
+    assert (response.status_code, paid_count) == (500, 0)
+    assert await count_rows(session, Licence) == 0
+    assert (await session.get_one(Application, UUID(application["id"]))).status == "awaitingPayment"
