@@ -6,19 +6,17 @@ import signal
 import subprocess
 import sys
 from contextlib import ExitStack
-from pathlib import Path
 from typing import Annotated
 
 import typer
 
 from dev.database import create_database_if_absent, drop_database
-from dev.environment import Ports, create_environment, get_database_url, get_public_host
+from dev.environment import STATE_DIRECTORY, Ports, create_environment, get_database_url, get_public_host
 from dev.seed import seed_database
 from maydan.core.resources import run_async_task
 from maydan.migrations import upgrade_database
 from maydan.settings import DatabaseSettings
 
-STATE_DIRECTORY = Path(__file__).parent.parent / ".state"
 
 
 def run_servers(

@@ -9,6 +9,7 @@ from cryptography.hazmat.primitives import serialization
 from cryptography.hazmat.primitives.asymmetric import ec
 from sqlalchemy import make_url
 
+STATE_DIRECTORY = Path(__file__).parent.parent / ".state"
 DEFAULT_DATABASE_URL = "postgresql://localhost/maydan"
 GATEWAY_SECRET = "development-gateway-secret-0123456789"
 CLIENT_ID = "maydan-development"

@@ -7,6 +7,7 @@ from typing import Literal, Self, cast
 import segno
 from fpdf import FPDF, Align, XPos, YPos
 from fpdf.enums import MethodReturnValue
+from fpdf.fonts import TTFFont
 
 from maydan.core.formatting import format_date
 from maydan.core.schemas import Schema
@@ -67,7 +68,7 @@ class MinistryDocument(FPDF):
         self.set_author("Ministry of Culture and Sports")
         self.set_creation_date(created_at)
         for font_name in (ARABIC_HEADING_FONT, ENGLISH_HEADING_FONT, BODY_FONT, STRONG_FONT):
-            self.add_font(font_name, fname=FONT_DIRECTORY / f"{font_name}.ttf")
+            self._add_font_file(font_name)
         self.set_fallback_fonts([BODY_FONT, ARABIC_HEADING_FONT], exact_match=False)
         self.set_text_shaping(True)
         self.set_margins(MARGIN, MARGIN)
@@ -157,6 +158,15 @@ class MinistryDocument(FPDF):
     def draw_qr_code(self, content: str, left: float, top: float, side: float) -> None:
         image_uri = segno.make_qr(content, error="m").png_data_uri(scale=10, border=0)
         self.image(image_uri, left, top, side, side)
+
+    def _add_font_file(self, font_name: FontName) -> None:
+        """Add the font, without the two steps of subsetting that are slow and do not change the output."""
+        self.add_font(font_name, fname=FONT_DIRECTORY / f"{font_name}.ttf")
+        embedded_font = cast(TTFFont, self.fonts[font_name.lower()]).ttfont
+        embedded_font.recalcBBoxes = False
+        # HarfBuzz reads these tables from the file. fontTools would parse them, then fpdf2 would drop them.
+        for table_tag in ("GDEF", "GPOS", "GSUB"):
+            del embedded_font[table_tag]
 
     def _measure_value_height(self, value: str) -> float:
         self.set_font(STRONG_FONT, size=_VALUE_FONT_SIZE)
