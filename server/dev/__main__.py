@@ -18,7 +18,6 @@ from maydan.migrations import upgrade_database
 from maydan.settings import DatabaseSettings
 
 
-
 def run_servers(
     port: Annotated[int, typer.Option(help="The API's port. The fakes use the next two.")] = 8000,
     temporary: Annotated[bool, typer.Option(help="Use a new database, and delete it on exit.")] = False,

@@ -1,5 +1,7 @@
 """The HTTP API. Serve it with `maydan serve`."""
 
+import gc
+import sys
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -31,21 +33,24 @@ from maydan.payments.router import router as payments_router
 from maydan.review.router import router as review_router
 from maydan.settings import Settings
 
+# How long the event loop waits for the GIL while a thread renders a PDF. The default is 5 ms.
+THREAD_SWITCH_INTERVAL_SECONDS = 0.0005
+# Routers are matched in this order, so the most frequently used come first.
 ROUTERS = (
+    applications_router,
+    review_router,
     catalogue_router,
+    content_router,
     accounts_router,
     apple_router,
-    content_router,
     editor_router,
     notifications_router,
     live_router,
     licences_router,
     verification_router,
     memberships_router,
-    applications_router,
     documents_router,
     payments_router,
-    review_router,
     account_deletion_router,
     operations_router,
 )
@@ -58,6 +63,8 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     async with open_resources(settings) as resources, open_change_listener(settings) as change_listener:
         app.state.change_listener = change_listener
         app.state.resources = resources
+        sys.setswitchinterval(THREAD_SWITCH_INTERVAL_SECONDS)
+        gc.freeze()  # Full collections then skip the imported modules, and no longer pause requests.
         yield
 
 

@@ -98,7 +98,7 @@ class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     celery_broker_url: str
     storage_url: str = Field(min_length=1)
-    database_pool_size: int = Field(default=15, ge=1)
+    database_pool_size: int = Field(default=10, ge=1)
     google: GoogleSettings
     apple: AppleSettings
     smtp: SmtpSettings

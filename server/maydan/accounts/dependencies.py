@@ -4,28 +4,32 @@ from collections.abc import Awaitable, Callable
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from maydan.accounts.models import Role, User
 from maydan.accounts.sessions import decode_access_token, get_session_user
-from maydan.core.dependencies import AppResources, DatabaseSession
+from maydan.core.dependencies import DatabaseSession, get_resources
 from maydan.core.errors import ForbiddenError, UnauthorizedError
 
 BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-async def get_auth_session_id(resources: AppResources, credentials: BearerCredentials) -> UUID:
+async def get_auth_session_id(request: Request, credentials: BearerCredentials) -> UUID:
     if credentials is None:
         raise UnauthorizedError("session_expired", "Authorization header with a bearer token is required")
-    return decode_access_token(resources.settings, credentials.credentials).auth_session_id
+    settings = (await get_resources(request)).settings
+    return decode_access_token(settings, credentials.credentials).auth_session_id
 
 
 AuthSessionId = Annotated[UUID, Depends(get_auth_session_id)]
 
 
-async def get_current_user(session: DatabaseSession, auth_session_id: AuthSessionId) -> User:
-    return await get_session_user(session, auth_session_id)
+async def get_current_user(
+    request: Request, session: DatabaseSession, credentials: BearerCredentials
+) -> User:
+    # FastAPI resolves each nested dependency anew for each request, so this one makes a direct call.
+    return await get_session_user(session, await get_auth_session_id(request, credentials))
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]

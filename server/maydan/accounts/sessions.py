@@ -4,10 +4,12 @@ import hashlib
 import secrets
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
-from sqlalchemy import delete, select
+from pydantic import SecretStr
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from maydan.accounts.models import AuthSession, RefreshToken, User
@@ -21,6 +23,7 @@ ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 SESSION_IDLE_LIFETIME = timedelta(days=30)
 REFRESH_RETRY_WINDOW = timedelta(seconds=60)
 _ALGORITHM = "HS256"
+_SELECT_SESSION_USER = select(User).join(AuthSession).where(AuthSession.id == bindparam("auth_session_id"))
 
 
 @dataclass(frozen=True)
@@ -66,9 +69,18 @@ async def revoke_auth_session(session: AsyncSession, auth_session_id: UUID) -> N
 
 
 def decode_access_token(settings: Settings, access_token: str) -> AccessClaims:
+    claims = _verify_access_token(settings.secret_key, access_token)
+    if claims.expires_at <= get_now():
+        raise UnauthorizedError("session_expired", "access token is expired")
+    return claims
+
+
+@lru_cache(maxsize=4096)
+def _verify_access_token(secret_key: SecretStr, access_token: str) -> AccessClaims:
+    """Only valid tokens are cached. The caller checks the expiry again, and the session in the database."""
     try:
         claims = jwt.decode(
-            access_token, _load_signing_key(settings), [_ALGORITHM], {"require": ["exp", "sid"]}
+            access_token, _load_signing_key(secret_key), [_ALGORITHM], {"require": ["exp", "sid"]}
         )
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("session_expired", "access token is invalid or expired") from error
@@ -76,7 +88,7 @@ def decode_access_token(settings: Settings, access_token: str) -> AccessClaims:
 
 
 async def get_session_user(session: AsyncSession, auth_session_id: UUID) -> User:
-    user = await session.scalar(select(User).join(AuthSession).where(AuthSession.id == auth_session_id))
+    user = await session.scalar(_SELECT_SESSION_USER, {"auth_session_id": auth_session_id})
     if user is None:
         raise UnauthorizedError("session_expired", f"auth_session_id={auth_session_id} is revoked")
     return user
@@ -90,7 +102,7 @@ def _issue_tokens(session: AsyncSession, settings: Settings, auth_session: AuthS
         "sid": str(auth_session.id),
         "exp": get_now() + ACCESS_TOKEN_LIFETIME,
     }
-    access_token = jwt.encode(claims, _load_signing_key(settings), _ALGORITHM)
+    access_token = jwt.encode(claims, _load_signing_key(settings.secret_key), _ALGORITHM)
     return TokenPair(access_token=access_token, refresh_token=refresh_token)
 
 
@@ -98,5 +110,5 @@ def hash_token(token: str) -> str:
     return hashlib.sha256(token.encode()).hexdigest()
 
 
-def _load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.secret_key.get_secret_value(), _ALGORITHM)
+def _load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), _ALGORITHM)

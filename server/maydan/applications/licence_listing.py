@@ -19,7 +19,7 @@ from maydan.applications.models import Application, ApplicationStatus
 from maydan.applications.renewal_rules import is_renewal_of
 from maydan.catalogue.models import Service
 from maydan.core.clock import get_today
-from maydan.core.pagination import Keyset, Page, PageRequest
+from maydan.core.pagination import Keyset, Page, PageQuery, PageRequest
 from maydan.licences.models import Licence
 from maydan.licences.schemas import LicenceSummary
 from maydan.licences.service import get_own_licence, get_receipt_url
@@ -62,7 +62,7 @@ async def list_licences(
     if licence_filter is not LicenceFilter.ALL:
         is_current = and_(Licence.revoked_at.is_(None), Licence.expiry_sort_key >= get_today())
         statement = statement.where(is_current if licence_filter is LicenceFilter.CURRENT else ~is_current)
-    page = await _SOONEST_EXPIRY_FIRST.fetch_page(session, statement, _LicenceRow, page_request)
+    page = await PageQuery(_SOONEST_EXPIRY_FIRST, statement, _LicenceRow).fetch_page(session, page_request)
     return Page(items=[_describe_row(row) for row in page.items], next_cursor=page.next_cursor)
 
 

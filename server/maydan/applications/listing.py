@@ -1,8 +1,9 @@
 """The applicant's lists and counts."""
 
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import case, func, select
+from sqlalchemy import bindparam, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from maydan.accounts.models import User
@@ -11,7 +12,7 @@ from maydan.applications.queries import is_owned_by
 from maydan.applications.schemas import ActionCounts, ApplicationFields, ApplicationFilter, ApplicationSummary
 from maydan.catalogue.definitions import ServiceKind
 from maydan.catalogue.models import Service
-from maydan.core.pagination import Keyset, Page, PageRequest
+from maydan.core.pagination import Keyset, Page, PageQuery, PageRequest
 from maydan.licences.models import Licence
 
 _FILTER_STATUSES = {
@@ -45,12 +46,20 @@ async def list_applications(
     service_id: UUID | None,
     page_request: PageRequest,
 ) -> Page[ApplicationSummary]:
-    statement = _SELECT_SUMMARIES.where(is_owned_by(user))
+    query = _create_page_query(application_filter, has_service_id=service_id is not None)
+    return await query.fetch_page(session, page_request, user_id=user.id, service_id=service_id)
+
+
+@cache
+def _create_page_query(
+    application_filter: ApplicationFilter, has_service_id: bool
+) -> PageQuery[ApplicationSummary]:
+    statement = _SELECT_SUMMARIES.where(Application.applicant_id == bindparam("user_id"))
     if application_filter is not ApplicationFilter.ALL:
         statement = statement.where(Application.status.in_(_FILTER_STATUSES[application_filter]))
-    if service_id is not None:
-        statement = statement.where(Application.service_id == service_id)
-    return await _LAST_UPDATED_FIRST.fetch_page(session, statement, ApplicationSummary, page_request)
+    if has_service_id:
+        statement = statement.where(Application.service_id == bindparam("service_id"))
+    return PageQuery(_LAST_UPDATED_FIRST, statement, ApplicationSummary)
 
 
 async def count_actions(session: AsyncSession, user: User) -> ActionCounts:

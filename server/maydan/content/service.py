@@ -12,7 +12,7 @@ from maydan.content.models import ContentItem, Event, NewsItem
 from maydan.content.schemas import EventPage, EventResponse, HomeResponse, NewsResponse
 from maydan.core.clock import QATAR_TIME_ZONE, get_now, get_today
 from maydan.core.errors import NotFoundError
-from maydan.core.pagination import Keyset, Page, PageRequest
+from maydan.core.pagination import Keyset, Page, PageQuery, PageRequest
 
 HOME_NEWS_COUNT = 5
 HOME_EVENT_COUNT = 3
@@ -41,7 +41,9 @@ async def get_home(session: AsyncSession) -> HomeResponse:
 
 
 async def list_news(session: AsyncSession, page_request: PageRequest) -> Page[NewsResponse]:
-    return await _NEWEST_FIRST.fetch_page(session, select(NewsItem.__table__), NewsResponse, page_request)
+    return await PageQuery(_NEWEST_FIRST, select(NewsItem.__table__), NewsResponse).fetch_page(
+        session, page_request
+    )
 
 
 async def list_events(
@@ -64,7 +66,7 @@ async def _fetch_events(
     else:
         keyset, condition = _EARLIEST_FIRST, Event.ends_at > get_now()
     statement = select(Event.__table__).where(condition)
-    return await keyset.fetch_page(session, statement, EventResponse, page_request)
+    return await PageQuery(keyset, statement, EventResponse).fetch_page(session, page_request)
 
 
 async def _list_event_months(session: AsyncSession) -> list[str]:

@@ -3,7 +3,7 @@
 from collections.abc import AsyncIterator
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.requests import HTTPConnection
 
@@ -18,8 +18,11 @@ async def get_resources(connection: HTTPConnection) -> Resources:
 AppResources = Annotated[Resources, Depends(get_resources)]
 
 
-async def get_session(resources: AppResources) -> AsyncIterator[AsyncSession]:
-    async with resources.session_factory() as session:
+async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
+    """A GET request commits each statement on its own. Any other request is one transaction."""
+    resources = await get_resources(request)
+    options = {"bind": resources.autocommit_engine} if request.method == "GET" else {}
+    async with resources.session_factory(**options) as session:
         yield session
         await session.commit()
 

@@ -1,5 +1,8 @@
 """The ministry's bilingual A4 page. Lengths are millimetres."""
 
+import asyncio
+from collections.abc import Callable
+from concurrent.futures import ThreadPoolExecutor
 from datetime import date, datetime
 from pathlib import Path
 from typing import Literal, Self, cast
@@ -35,6 +38,13 @@ _LABEL_WIDTH = 40
 _MIN_ROW_PADDING = 1.5
 _MAX_ROW_PADDING = 4.5
 _VALUE_FONT_SIZE = 9.5
+
+# Rendering holds the GIL, so more threads would not finish sooner, and each would slow the event loop.
+_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="pdf_rendering")
+
+
+async def run_renderer(render: Callable[[], bytes]) -> bytes:
+    return await asyncio.get_running_loop().run_in_executor(_executor, render)
 
 
 class BilingualRow(Schema):
@@ -160,7 +170,7 @@ class MinistryDocument(FPDF):
         self.image(image_uri, left, top, side, side)
 
     def _add_font_file(self, font_name: FontName) -> None:
-        """Add the font, without the two steps of subsetting that are slow and do not change the output."""
+        """Add the font, without the two steps of subsetting that are slow and do not affect rendering."""
         self.add_font(font_name, fname=FONT_DIRECTORY / f"{font_name}.ttf")
         embedded_font = cast(TTFFont, self.fonts[font_name.lower()]).ttfont
         embedded_font.recalcBBoxes = False

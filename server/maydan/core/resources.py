@@ -26,7 +26,7 @@ Result = TypeVar("Result")
 class Resources:
     settings: Settings
     session_factory: async_sessionmaker[AsyncSession]
-    # Shares the pool. A single statement on it needs no BEGIN and COMMIT round trips.
+    # For reads, which need no BEGIN and COMMIT round trips. Its own pool keeps them from waiting for writes.
     autocommit_engine: AsyncEngine
     storage: FileStorage
     http_client: httpx2.AsyncClient
@@ -39,11 +39,12 @@ def _replace_closed_connection(_connection: object, pool_entry: ConnectionPoolEn
         raise DisconnectionError
 
 
-def _create_engine(settings: Settings, is_pooled: bool) -> AsyncEngine:
+def _create_engine(settings: Settings, is_pooled: bool, isolation_level: str) -> AsyncEngine:
     # An overflow connection is closed after each use, which is slowest under load, so the pool has none.
     pool_options = {"pool_size": settings.database_pool_size, "max_overflow": 0, "pool_timeout": 10}
     engine = create_async_engine(
         settings.async_database_url,
+        isolation_level=isolation_level,
         hide_parameters=True,  # Keeps ID numbers and form values out of exceptions.
         **(pool_options if is_pooled else {"poolclass": NullPool}),
     )
@@ -53,18 +54,19 @@ def _create_engine(settings: Settings, is_pooled: bool) -> AsyncEngine:
 
 @asynccontextmanager
 async def open_resources(settings: Settings, *, is_pooled: bool = True) -> AsyncIterator[Resources]:
-    engine = _create_engine(settings, is_pooled)
+    engine = _create_engine(settings, is_pooled, "READ COMMITTED")
+    autocommit_engine = _create_engine(settings, is_pooled, "AUTOCOMMIT")
     try:
         async with httpx2.AsyncClient(timeout=UPSTREAM_TIMEOUT_SECONDS) as http_client:
             with closing(TaskQueue(settings.celery_broker_url)) as task_queue:
                 session_factory = async_sessionmaker(
                     engine, expire_on_commit=False, info={TASK_QUEUE_KEY: task_queue, SETTINGS_KEY: settings}
                 )
-                autocommit_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
                 storage = FileStorage(settings.storage_url)
                 yield Resources(settings, session_factory, autocommit_engine, storage, http_client)
     finally:
         await engine.dispose()
+        await autocommit_engine.dispose()
 
 
 def run_async_task(operation: Callable[[AsyncSession, Resources], Awaitable[Result]]) -> Result:

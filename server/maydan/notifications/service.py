@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from maydan.accounts.models import User
 from maydan.core.changes import ChangeKind, publish_change
 from maydan.core.errors import NotFoundError
-from maydan.core.pagination import Keyset, Page, PageRequest
+from maydan.core.pagination import Keyset, Page, PageQuery, PageRequest
 from maydan.core.resources import SETTINGS_KEY
 from maydan.core.text import Language
 from maydan.notifications.devices import list_devices
@@ -61,7 +61,7 @@ async def list_notifications(
     session: AsyncSession, user: User, page_request: PageRequest
 ) -> Page[NotificationResponse]:
     statement = select(Notification.__table__).where(Notification.user_id == user.id)
-    return await _NEWEST_FIRST.fetch_page(session, statement, NotificationResponse, page_request)
+    return await PageQuery(_NEWEST_FIRST, statement, NotificationResponse).fetch_page(session, page_request)
 
 
 async def mark_notification_read(session: AsyncSession, user: User, notification_id: UUID) -> None:

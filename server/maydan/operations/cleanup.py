@@ -19,7 +19,14 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from maydan.accounts.models import AppleAuthorization, AuthSession, MobileCode, RefreshToken, SignInNonce
+from maydan.accounts.models import (
+    AppleAuthorization,
+    AuthSession,
+    MobileAttemptCounter,
+    MobileCode,
+    RefreshToken,
+    SignInNonce,
+)
 from maydan.accounts.sessions import SESSION_IDLE_LIFETIME
 from maydan.applications.models import Document
 from maydan.content.models import ContentImage, Event, NewsItem
@@ -44,6 +51,10 @@ async def delete_expired_rows(session: AsyncSession) -> None:
         delete(SignInNonce).where(SignInNonce.expires_at <= now),
         delete(AppleAuthorization).where(AppleAuthorization.expires_at <= now),
         delete(MobileCode).where(MobileCode.expires_at <= now),
+        delete(MobileAttemptCounter).where(
+            MobileAttemptCounter.failure_count == 0,
+            or_(MobileAttemptCounter.locked_until.is_(None), MobileAttemptCounter.locked_until <= now),
+        ),
         delete(OutboxMessage).where(
             OutboxMessage.next_attempt_at.is_(None), OutboxMessage.created_at <= now - OUTBOX_RETENTION
         ),

@@ -3,7 +3,6 @@
 from decimal import Decimal
 from uuid import UUID
 
-from anyio import to_thread
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from maydan.accounts.models import User
@@ -29,8 +28,8 @@ async def get_receipt_pdf(session: AsyncSession, user: User, payment_id: UUID) -
         )
     application = await session.get_one(Application, payment.application_id)
     await session.commit()  # Returns the connection to the pool before rendering.
-    return f"receipt-{application.reference}.pdf", await to_thread.run_sync(
-        _render_receipt, payment, application
+    return f"receipt-{application.reference}.pdf", await pdf.run_renderer(
+        lambda: _render_receipt(payment, application)
     )
 
 
