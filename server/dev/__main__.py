@@ -26,6 +26,7 @@ def run_servers(
     database_url = get_database_url(f"_temporary_{port}" if temporary else "")
     state_directory = STATE_DIRECTORY / (f"temporary_{port}" if temporary else "development")
     os.environ.update(create_environment(database_url, ports, state_directory / "files"))
+    os.environ.setdefault("DATABASE_POOL_SIZE", "3")  # Leaves connections for tests on the same server.
     signal.signal(signal.SIGTERM, signal.default_int_handler)
 
     with ExitStack() as exit_stack:
@@ -40,12 +41,11 @@ def run_servers(
 
         uvicorn = ["uvicorn", "--factory", "--log-level=warning"]
         reload_options = [] if temporary else ["--reload", "--reload-dir=maydan"]
-        celery = ["celery", "--app=maydan.worker", "--quiet"]
+        worker = ["celery", "--app=maydan.worker", "--quiet", "worker", "--pool=threads", "--concurrency=4"]
         commands = [
             [*uvicorn, "dev.fakes.app:create_app", f"--port={ports.fakes}"],
             [*uvicorn, "maydan.main:create_app", f"--port={ports.api}", *reload_options],
-            [*celery, "worker", "--pool=threads", "--concurrency=4"],
-            [*celery, "beat", f"--schedule={state_directory / 'beat-schedule'}"],
+            [*worker, "--beat", f"--schedule={state_directory / 'beat-schedule'}"],
         ]
         host = get_public_host()
         if host not in ("localhost", "127.0.0.1"):

@@ -41,6 +41,7 @@ def serve_api(
         host=host,
         port=port,
         workers=workers,
+        timeout_worker_healthcheck=120,  # The default of 5 seconds kills a process that starts slowly.
         log_config=LOGGING_CONFIG,
         access_log=False,
         server_header=False,
