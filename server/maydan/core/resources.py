@@ -41,7 +41,7 @@ def _replace_closed_connection(_connection: object, pool_entry: ConnectionPoolEn
 
 def _create_engine(settings: Settings, is_pooled: bool, isolation_level: str) -> AsyncEngine:
     # An overflow connection is closed after each use, which is slowest under load, so the pool has none.
-    pool_options = {"pool_size": settings.database_pool_size, "max_overflow": 0}
+    pool_options = {"pool_size": settings.database_pool_size, "max_overflow": 0, "pool_timeout": 15}
     engine = create_async_engine(
         settings.async_database_url,
         isolation_level=isolation_level,

@@ -46,6 +46,6 @@ async def test_malformed_cursor_responds_422(applicant):
 async def test_exhausted_connection_pool_responds_503(app, applicant, monkeypatch):
     pool = app.state.resources.autocommit_engine.pool
     monkeypatch.setattr(pool, "connect", Mock(side_effect=PoolTimeoutError))
-    response = await applicant.post("/notifications/read")
+    response = await applicant.get("/me")
     monkeypatch.undo()
     assert get_error(response) == (503, "server_busy")
