@@ -41,11 +41,12 @@ def run_servers(
 
         uvicorn = ["uvicorn", "--factory", "--log-level=warning"]
         reload_options = [] if temporary else ["--reload", "--reload-dir=maydan"]
-        worker = ["celery", "--app=maydan.worker", "--quiet", "worker", "--pool=threads", "--concurrency=4"]
+        celery = ["celery", "--app=maydan.worker", "--quiet"]
         commands = [
             [*uvicorn, "dev.fakes.app:create_app", f"--port={ports.fakes}"],
             [*uvicorn, "maydan.main:create_app", f"--port={ports.api}", *reload_options],
-            [*worker, "--beat", f"--schedule={state_directory / 'beat-schedule'}"],
+            [*celery, "worker", "--pool=threads", "--concurrency=4"],
+            [*celery, "beat", f"--schedule={state_directory / 'beat-schedule'}"],
         ]
         host = get_public_host()
         if host not in ("localhost", "127.0.0.1"):
