@@ -12,9 +12,8 @@ from typing import Annotated
 
 import typer
 
-from dev.__main__ import STATE_DIRECTORY
 from dev.database import create_database_if_absent, drop_database
-from dev.environment import Ports, create_environment, get_database_url
+from dev.environment import STATE_DIRECTORY, Ports, create_environment, get_database_url
 from dev.fakes import mailbox, payment_gateway
 from dev.faults.components import (
     LOOPBACK_ADDRESS,
