@@ -3,14 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { Account } from './support/Account';
 import { createApplication, RETURN_NOTE } from './support/applications';
 import type { Phone, PhoneOptions } from './support/Phone';
-import {
-  createResubmission,
-  createTemplateTexts,
-  flagItem,
-  openReviewBySearch,
-  searchQueue,
-  signInSecondReviewer,
-} from './support/review';
+import { createResubmission, createTemplateTexts, flagItem, signInSecondReviewer } from './support/review';
+import { countTaps } from './support/countTaps';
 import { expect, test } from './support/test';
 import type { Application, Review } from '../src/api/types';
 
@@ -18,7 +12,7 @@ async function openNewReview(openPhone: (options: PhoneOptions) => Promise<Phone
   const applicant = await Account.createApplicant();
   const application = await createApplication(applicant, 'underReview');
   const phone = await openPhone({ account: await Account.signInReviewer('PUB') });
-  await openReviewBySearch(phone, application.reference);
+  await phone.openReview(application.reference);
   const fetchApplication = () => applicant.request<Application>('GET', `/applications/${application.id}`);
   return { applicant, application, phone, fetchApplication };
 }
@@ -28,21 +22,17 @@ test('approving and opening the next request takes at most 3 taps', async ({ ope
   const { id, reference } = await createApplication(applicant, 'submitted', 'RES-01');
   await createApplication(applicant, 'submitted', 'RES-01');
   const phone = await openPhone({ account: await Account.signInReviewer('RES') });
-  await openReviewBySearch(phone, reference);
-  const tapCounter = await phone.page.evaluateHandle(() => {
-    const counter = { tapCount: 0 };
-    document.addEventListener('pointerdown', () => counter.tapCount++, { capture: true });
-    return counter;
-  });
+  await phone.openReview(reference);
 
-  await phone.tapButton('Approve');
-  await phone.tapButton('Confirm approval');
-  await phone.tapButton('Next request');
+  const tapCount = await countTaps(phone, async () => {
+    await phone.tapButton('Approve');
+    await phone.tapButton('Confirm approval');
+    await phone.tapButton('Next request');
+  });
 
   await expect(phone.getButton('Approve')).toBeEnabled();
   await expect(phone.page.getByRole('heading', { name: /^Review · / })).not.toContainText(reference ?? '');
   expect((await applicant.request<Application>('GET', `/applications/${id}`)).status).toBe('awaitingPayment');
-  const { tapCount } = await tapCounter.jsonValue();
   expect(tapCount).toBeGreaterThan(0);
   expect(tapCount).toBeLessThanOrEqual(3);
 });
@@ -77,7 +67,7 @@ test('the applicant reads a saved reply in their own language', async ({ openPho
   await phone.tapButton('Save');
   await expect(phone.getText('Reply saved')).toBeVisible();
   await phone.goBack();
-  await openReviewBySearch(phone, (await fetchApplication()).reference);
+  await phone.openReview((await fetchApplication()).reference);
   await phone.tapButton('Flag: Lease');
   await phone.tapButton(texts.textEn);
   await phone.tapButton('Save flag');
@@ -97,7 +87,7 @@ test('a resubmission shows the old answer beside the new, and the replaced docum
 }) => {
   const { reference } = await createResubmission(await Account.createApplicant());
   const phone = await openPhone({ account: await Account.signInReviewer('ART') });
-  await openReviewBySearch(phone, reference);
+  await phone.openReview(reference);
 
   await expect(phone.getText('2 changes')).toBeVisible();
   await expect(phone.getSlot('Opening date')).toContainText(/4 March 2030.*11 March 2030.*Changed/);
@@ -110,7 +100,7 @@ test('a resubmission shows the old answer beside the new, and the replaced docum
 test('the viewer moves to the next document, and a double tap zooms it', async ({ openPhone }) => {
   const { reference } = await createResubmission(await Account.createApplicant());
   const phone = await openPhone({ account: await Account.signInReviewer('ART') });
-  await openReviewBySearch(phone, reference);
+  await phone.openReview(reference);
   await phone.tapRow('Script');
   await phone.tapButton('Next document');
   await expect(phone.getText('2 of 4')).toBeVisible();
@@ -127,7 +117,7 @@ test('the search finds a request by its applicant, and hides the others', async 
   const familyName = randomUUID().replace(/[^a-f]/g, '') + 'qz';
   const match = await createApplication(await Account.createApplicant(`Salem ${familyName}`), 'submitted');
   const phone = await openPhone({ account: await Account.signInReviewer('PUB') });
-  await searchQueue(phone, familyName);
+  await phone.searchQueue(familyName);
 
   await expect(phone.page.getByRole('button', { name: /[0-9]{4}-[0-9]{6}/ })).toContainText([
     match.reference ?? '',
@@ -138,7 +128,7 @@ test('the search finds a request by its applicant, and hides the others', async 
 test('a colleague sees who holds a request, and takes it over', async ({ openPhone }) => {
   const { reference } = await createApplication(await Account.createApplicant(), 'underReview');
   const phone = await openPhone({ account: await signInSecondReviewer() });
-  await searchQueue(phone, reference ?? '');
+  await phone.searchQueue(reference ?? '');
   await expect(phone.getRow(reference ?? '')).toContainText(/With .Maryam Al-Sulaiti/);
   await phone.tapRow(reference ?? '');
   await phone.tapButton('Take over');

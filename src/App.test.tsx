@@ -2,7 +2,7 @@ import { act, render, screen } from '@testing-library/react-native';
 
 import { createFakeAdapters } from '../dev/testing/fakeAdapters';
 import { FakeApi } from '../dev/testing/FakeApi';
-import { createLicence } from '../dev/testing/fixtures';
+import { createLicence, createUser } from '../dev/testing/fixtures';
 import {
   advanceTime,
   pressButton,
@@ -59,6 +59,21 @@ it('ignores keychain tokens that an earlier installation left', async () => {
   render(<App adapters={adapters} />);
   await advanceTime(100);
   expect(await adapters.tokenStorage.readTokens()).toBeNull();
+});
+
+it("deletes a reviewer's downloaded documents at start-up", async () => {
+  api.user = createUser({ role: 'reviewer' });
+  await storeSession(adapters, api.user);
+  await adapters.fileStorage.writeText('users/user-1/downloads/documents/1/file.pdf', 'content');
+  await renderApp(adapters);
+  expect(adapters.fileStorage.files.size).toBe(0);
+});
+
+it("applies the chosen theme to the system's dialogs", async () => {
+  await renderApp(adapters);
+  await pressButton('Settings');
+  await pressElement('radio', 'Light');
+  expect(adapters.appearance.setColorScheme).toHaveBeenLastCalledWith('light');
 });
 
 it('mounts a bounded number of rows of a list of 1,000', async () => {

@@ -12,7 +12,7 @@ import { ToastHost } from './components/toast';
 import { DraftsProvider } from './drafts/DraftsProvider';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Adapters } from './platform/adapters';
-import { AdaptersContext } from './platform/AdaptersContext';
+import { AdaptersContext, useAdapters } from './platform/AdaptersContext';
 import { type AppServices, startApp } from './startApp';
 import { useAppSelector } from './store/hooks';
 import { COLOR_SCHEMES, ColorSchemeContext } from './theme';
@@ -49,6 +49,11 @@ function ThemedApp(): ReactElement {
   const preference = useAppSelector(state => state.settings.theme);
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const colorScheme = preference === 'system' ? systemScheme : preference;
+  const { appearance } = useAdapters();
+
+  useEffect(() => {
+    appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
+  }, [appearance, preference]);
 
   return (
     <ColorSchemeContext value={colorScheme}>

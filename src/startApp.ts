@@ -5,6 +5,7 @@ import { createQueryClient } from './api/queryClient';
 import { initializeI18n, isRightToLeft } from './i18n';
 import { getDeviceLanguage } from './i18n/languages';
 import type { Adapters } from './platform/adapters';
+import { getDownloadDirectory } from './platform/userDirectory';
 import { expireSession, setUser } from './store/session';
 import { type AppStore, createStore, saveState } from './store/store';
 
@@ -34,6 +35,10 @@ export async function startApp(adapters: Adapters): Promise<AppServices> {
     await api.tokenManager.clearTokens();
   } else if (!(await api.tokenManager.restoreTokens())) {
     store.dispatch(setUser(null));
+  }
+  if (session.user?.role === 'reviewer') {
+    // Applicants' documents must not accumulate on a reviewer's phone.
+    await adapters.fileStorage.remove(getDownloadDirectory(session.user.id));
   }
   return { store, queryClient, api };
 }

@@ -62,6 +62,11 @@ export const browserAdapters: Adapters = {
       }
     },
   },
+  appearance: {
+    setColorScheme(colorScheme) {
+      document.documentElement.style.colorScheme = colorScheme === 'unspecified' ? 'light dark' : colorScheme;
+    },
+  },
   screenReader: {
     focusView(view) {
       // A react-native-web view is its DOM element.

@@ -133,6 +133,7 @@ export function createFakeAdapters(): FakeAdapters {
     pushGateway: new FakePushGateway(),
     webSocket: new FakeWebSocket(),
     layoutDirection: { applyDirection: jest.fn() },
+    appearance: { setColorScheme: jest.fn() },
     screenReader: { focusView: jest.fn() },
     datePicker: { presentation: 'dialog', Component: () => <View /> },
     WebView: ({ title }) => <View aria-label={title} />,

@@ -145,9 +145,13 @@ export class Phone {
     await this.tapRow(text ?? '');
   }
 
-  async openReview(reference: string | null): Promise<void> {
+  async searchQueue(text: string): Promise<void> {
     await this.tapTab(this.t('common.tabs.Queue'));
-    await this.scrollToRow(reference ?? '');
+    await this.page.getByRole('searchbox').fill(text);
+  }
+
+  async openReview(reference: string | null): Promise<void> {
+    await this.searchQueue(reference ?? '');
     await this.tapRow(reference ?? '');
   }
 

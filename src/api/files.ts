@@ -3,7 +3,7 @@ import { useQuery, useQueryClient, type UseQueryOptions, type UseQueryResult } f
 import { useApiClient } from './ApiClient';
 import { getUserQueryKey } from './queries';
 import { useAdapters } from '../platform/AdaptersContext';
-import { getUserDirectory } from '../platform/userDirectory';
+import { getDownloadDirectory } from '../platform/userDirectory';
 import { useSignedInUser } from '../store/hooks';
 
 /** A file whose content never changes at its `url`. */
@@ -31,7 +31,7 @@ function useLocalFileOptions(): (file: RemoteFile) => UseQueryOptions<string> & 
   const userId = useSignedInUser().id;
 
   async function fetchLocalUri({ url, mime }: RemoteFile): Promise<string> {
-    const path = `${getUserDirectory(userId)}/downloads${url}.${mime.split('/')[1]}`;
+    const path = `${getDownloadDirectory(userId)}${url}.${mime.split('/')[1]}`;
     if ((await fileStorage.getUri(path)) === null) {
       await api.downloadFile(url, path);
     }

@@ -16,6 +16,7 @@ import type { Page } from './types';
 import { useUser } from '../store/hooks';
 
 export type QueryOptions<Data> = Omit<UseQueryOptions<Data>, 'queryKey' | 'queryFn'> & { enabled?: boolean };
+type PagedQueryOptions = Pick<QueryOptions<unknown>, 'gcTime' | 'meta'> & { enabled?: boolean };
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 export type Mutation<Result, Variables = void> = UseMutationResult<Result, Error, Variables>;
 
@@ -42,24 +43,28 @@ export function useUserQuery<Data>(
 export function usePagedQuery<Item extends { id: string }>(
   queryKey: QueryKey,
   fetchPage: (cursor?: string) => Promise<Page<Item>>,
-  enabled = true,
+  options: PagedQueryOptions = {},
 ): PagedQuery<Item> {
   return useInfiniteQuery({
+    ...options,
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
     select: flattenPages<Item>,
-    enabled,
   });
 }
 
 export function useUserPagedQuery<Item extends { id: string }>(
   key: QueryKey,
   fetchPage: (cursor?: string) => Promise<Page<Item>>,
+  options?: PagedQueryOptions,
 ): PagedQuery<Item> {
   const userId = useUser()?.id;
-  return usePagedQuery(getUserQueryKey(userId, ...key), fetchPage, userId !== undefined);
+  return usePagedQuery(getUserQueryKey(userId, ...key), fetchPage, {
+    ...options,
+    enabled: userId !== undefined,
+  });
 }
 
 /** Returns a function that refetches the user's data in the background. */

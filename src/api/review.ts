@@ -1,10 +1,8 @@
-import { type QueryKey, useInfiniteQuery, type UseQueryResult } from '@tanstack/react-query';
-import uniqBy from 'lodash/uniqBy';
+import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
 
 import { useApiClient } from './ApiClient';
-import { getUserQueryKey, type Mutation, type PagedQuery, useUserMutation, useUserQuery } from './queries';
+import { type Mutation, type PagedQuery, useUserMutation, useUserPagedQuery, useUserQuery } from './queries';
 import type { Review, Schemas } from './types';
-import { useSignedInUser } from '../store/hooks';
 
 export type QueueItem = Schemas['QueueItem'];
 export type QueueFilter = Schemas['QueueFilter'];
@@ -25,19 +23,11 @@ function getReviewKey({ id }: { id: string }): QueryKey {
 export function useQueueQuery(filter: QueueFilter, search: string): PagedQuery<QueueItem> {
   const api = useApiClient();
   const query = { filter, search: [...search].slice(0, MAX_SEARCH_LENGTH).join('') };
-  return useInfiniteQuery({
-    queryKey: getUserQueryKey(useSignedInUser().id, 'queue', query),
-    queryFn: ({ pageParam }) =>
-      api.request('get', '/review/queue', { query: { ...query, cursor: pageParam } }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
-    select: ({ pages }) =>
-      uniqBy(
-        pages.flatMap(page => page.items),
-        'id',
-      ),
-    ...(search !== '' && TRANSIENT_QUERY_OPTIONS),
-  });
+  return useUserPagedQuery(
+    ['queue', query],
+    cursor => api.request('get', '/review/queue', { query: { ...query, cursor } }),
+    search === '' ? {} : TRANSIENT_QUERY_OPTIONS,
+  );
 }
 
 export function useQueueCountsQuery(): UseQueryResult<QueueCounts> {

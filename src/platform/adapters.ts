@@ -148,6 +148,11 @@ export interface LayoutDirection {
   applyDirection(isRightToLeft: boolean): void;
 }
 
+export interface Appearance {
+  /** Sets the colours of what the system draws for the app, such as pickers and dialogs. */
+  setColorScheme(colorScheme: ColorScheme | 'unspecified'): void;
+}
+
 export interface ScreenReader {
   focusView(view: View): void;
 }
@@ -199,6 +204,7 @@ export interface Adapters {
   pushGateway: PushGateway;
   webSocket: WebSocketAdapter;
   layoutDirection: LayoutDirection;
+  appearance: Appearance;
   screenReader: ScreenReader;
   datePicker: DatePickerAdapter;
   WebView: ComponentType<WebViewProps>;

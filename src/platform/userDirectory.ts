@@ -2,3 +2,7 @@
 export function getUserDirectory(userId: string): string {
   return `users/${userId}`;
 }
+
+export function getDownloadDirectory(userId: string): string {
+  return `${getUserDirectory(userId)}/downloads`;
+}

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { AccessibilityInfo, Linking } from 'react-native';
+import { AccessibilityInfo, Appearance, Linking } from 'react-native';
 
 import type { Adapters } from '../adapters';
 import { calendar } from './calendar';
@@ -40,6 +40,7 @@ export function createNativeAdapters(settings: SignInSettings): Adapters {
     pushGateway,
     webSocket,
     layoutDirection,
+    appearance: Appearance,
     screenReader: { focusView: view => AccessibilityInfo.sendAccessibilityEvent(view, 'focus') },
     datePicker,
     WebView: NativeWebView,
