@@ -34,9 +34,16 @@ async def revoke_licence(session: AsyncSession, number: str, reason: str) -> Lic
 
     owner = await session.get_one(User, licence.owner_id)
     application = await session.get_one(Application, licence.application_id)
+    assert application.applicant_details is not None
     messages = create_revocation_messages(licence)
     await notify_user(
-        session, owner, NotificationKind.LICENCE_REVOKED, messages, application.id, licence_id=licence.id
+        session,
+        owner,
+        NotificationKind.LICENCE_REVOKED,
+        messages,
+        application.id,
+        licence_id=licence.id,
+        fallback_mobile=application.applicant_details.mobile,
     )
     await publish_application_change(session, application.id, owner.id, application.department_id)
     return licence

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.accounts.support import update_profile
 from tests.support import get_error, revoke_licence, start_renewal, submit_application
 
 
@@ -18,6 +19,12 @@ async def test_holder_is_notified(applicant, licence):
     await revoke_licence(licence)
     notification = (await applicant.get_json("/notifications"))["items"][0]
     assert (notification["kind"], notification["licenceId"]) == ("licenceRevoked", licence["id"])
+
+
+async def test_holder_gets_an_sms_while_a_new_number_is_unverified(applicant, licence):
+    await update_profile(applicant, mobile="55123456")
+    await revoke_licence(licence)
+    assert "sms" in (await applicant.get_json("/notifications"))["items"][0]["channels"]
 
 
 async def test_application_stays_issued(applicant, licence):
