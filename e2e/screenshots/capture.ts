@@ -1,12 +1,14 @@
+import { waitForContent } from './ScreenNavigator';
 import type { Language } from '../../src/api/types';
 import type { Account } from '../support/Account';
 import type { Phone } from '../support/Phone';
-import { expect, test } from '../support/test';
+import { test } from '../support/test';
 
 const LANGUAGES: Language[] = ['en', 'ar'];
 const THEMES = ['dark', 'light'] as const;
 
 export interface CaptureTools {
+  theme: (typeof THEMES)[number];
   openPhone(account?: Account): Promise<Phone>;
   /** Waits for loading to end, unless the loading state itself is the subject. */
   captureScreen(phone: Phone, name: string, options?: { isLoading?: boolean }): Promise<void>;
@@ -18,12 +20,13 @@ export function defineCapture(title: string, captureFlow: (tools: CaptureTools) 
     for (const theme of THEMES) {
       test(`${title} ${language}-${theme}`, ({ openPhone }) =>
         captureFlow({
+          theme,
           openPhone: account => openPhone({ account, language, theme }),
-          async captureScreen({ page }, name, { isLoading = false } = {}) {
+          async captureScreen(phone, name, { isLoading = false } = {}) {
             if (!isLoading) {
-              await expect(page.getByRole('progressbar')).toHaveCount(0);
+              await waitForContent(phone);
             }
-            await page.screenshot({ path: `build/screenshots/${language}-${theme}/${name}.png` });
+            await phone.page.screenshot({ path: `build/screenshots/${language}-${theme}/${name}.png` });
           },
         }));
     }
