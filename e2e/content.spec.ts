@@ -68,7 +68,7 @@ test('an editor publishes a news item with an image', async ({ openPhone }) => {
   await phone.tapRow('Publish news and events');
   await phone.tapButton('New news item');
   const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.tapButton('Choose photo');
+  await phone.tapButton('Photos');
   await (await fileChooser).setFiles(SAMPLE_PHOTO_PATH);
   await fillInputs(phone, {
     'Title in Arabic': 'خبر',

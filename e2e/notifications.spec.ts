@@ -42,10 +42,10 @@ test("a new request appears in the reviewer's open queue", async ({ openPhone })
 
 test('an inbox entry opens its request and becomes read', async ({ openPhone }) => {
   const account = await Account.createApplicant();
-  const { reference } = await createApplication(account, 'returned');
+  const { definition } = await createApplication(account, 'returned');
   const phone = await openPhone({ account });
   await phone.tapButton('Inbox, unread: 2');
-  await phone.tapRow(reference ?? '');
+  await phone.tapRow(definition.nameEn);
   await expect(phone.getText(RETURN_NOTE)).toBeVisible();
   await expect.poll(() => account.request('GET', '/notifications/unread-count')).toEqual({ unreadCount: 1 });
 });

@@ -1,26 +1,26 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useSendMobileCodeMutation, useVerifyMobileCodeMutation } from '../api/account';
 import { LinkButton } from '../components/Button';
+import { CodeInput } from '../components/CodeInput';
+import { IconTile } from '../components/Icon';
 import { RequestError } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
-import { TextInput } from '../components/TextInput';
 import { showToast } from '../components/toast';
 import { formatMobile } from '../i18n/numbers';
 import { normalizeDigits } from '../i18n/text';
 import type { ScreenProps } from '../navigation/routes';
 import { useSignedInUser } from '../store/hooks';
-import { RADIUS, SPACING, TYPOGRAPHY, useColors } from '../theme';
+import { SPACING } from '../theme';
 import { useCompleteAccountStep } from './useAccountSteps';
 
 const CODE_LENGTH = 6;
 
 export function MobileCodeScreen({ navigation, route }: ScreenProps<'MobileCode'>): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
   const { mobile } = useSignedInUser();
   const [code, setCode] = useState('');
   const completeStep = useCompleteAccountStep(route.params);
@@ -61,41 +61,28 @@ export function MobileCodeScreen({ navigation, route }: ScreenProps<'MobileCode'
         },
       ]}
     >
+      <IconTile name="chatbubble-ellipses-outline" />
       <Text variant="title">{t('account.codeTitle')}</Text>
       <Text color="textSecondary">{t('account.codeMessage', { mobile: formatMobile(mobile) })}</Text>
-      <Text variant="label">{t('account.code')}</Text>
-      <TextInput
-        aria-label={t('account.code')}
+      <CodeInput
+        label={t('account.code')}
+        length={CODE_LENGTH}
         value={code}
-        onChangeText={changeCode}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
-        style={[
-          styles.input,
-          {
-            backgroundColor: colors.surface,
-            borderColor: verification.error ? colors.error : colors.inputBorder,
-          },
-        ]}
+        hasError={verification.isError}
+        onChange={changeCode}
       />
       <RequestError error={sending.error ?? verification.error} />
-      <LinkButton label={t('account.resendCode')} onPress={resendCode} isDisabled={sending.isPending} />
-      <LinkButton
-        label={t('account.changeMobile')}
-        onPress={() => navigation.replace('Profile', route.params)}
-      />
+      <View style={styles.links}>
+        <LinkButton label={t('account.resendCode')} onPress={resendCode} isDisabled={sending.isPending} />
+        <LinkButton
+          label={t('account.changeMobile')}
+          onPress={() => navigation.replace('Profile', route.params)}
+        />
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  input: {
-    ...TYPOGRAPHY.en.code,
-    letterSpacing: 10,
-    textAlign: 'center',
-    padding: SPACING.md,
-    borderWidth: 1,
-    borderRadius: RADIUS,
-  },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.lg },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useSignInMutation } from '../api/account';
 import type { ProviderName } from '../api/types';
@@ -19,6 +19,8 @@ import { SPACING } from '../theme';
 import { useCompleteAccountStep } from './useAccountSteps';
 import { useChangeLanguage } from './useChangeLanguage';
 
+const MAX_LOGO_SIZE = 96;
+
 const PROVIDERS = [
   { name: 'apple', icon: 'logo-apple', variant: 'inverse' },
   { name: 'google', icon: 'logo-google', variant: 'neutral' },
@@ -29,6 +31,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
   const isSessionExpired = useAppSelector(state => state.session.isExpired);
   const completeStep = useCompleteAccountStep(route.params);
   const signIn = useSignInMutation();
+  const { height } = useWindowDimensions();
 
   function signInWithProvider(provider: ProviderName): void {
     if (!signIn.isPending) {
@@ -39,7 +42,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
   return (
     <Screen trailing={<LanguageSwitch />}>
       <BrandCard style={styles.hero}>
-        <Logo size={96} color="onBrand" />
+        <Logo size={Math.min(MAX_LOGO_SIZE, height / 10)} color="onBrand" />
         <Text variant="display" color="onBrand" isCentered>
           {t('common.appName')}
         </Text>
@@ -88,6 +91,6 @@ function LanguageSwitch(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { minHeight: 280, alignItems: 'center', justifyContent: 'center', marginBottom: SPACING.sm },
+  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', marginBottom: SPACING.sm },
   languageSwitch: { justifyContent: 'center', paddingHorizontal: SPACING.md },
 });

@@ -29,7 +29,7 @@ export function CatalogueScreen(): ReactElement {
       <SearchField label={t('catalogue.search')} value={searchText} onChange={setSearchText} isInset />
       {searchText.trim() === '' ? (
         <ScrollArea onRefresh={query.refetch}>
-          <QueryView query={query} skeleton="list">
+          <QueryView query={query} skeleton="rows">
             {catalogue => <CatalogueOverview catalogue={catalogue} />}
           </QueryView>
         </ScrollArea>

@@ -29,7 +29,7 @@ export function ConfirmationScreen({ navigation, route }: ScreenProps<'Confirmat
         },
       ]}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="result">
         {({ reference, expectedDecisionDate }) => (
           <StateView
             icon="checkmark"

@@ -69,7 +69,7 @@ export function MyRequestsScreen({ navigation, route }: ScreenProps<'MyRequests'
         selectedKey={filter}
         onSelect={key => navigation.setParams({ filter: key })}
       />
-      <List query={query} items={items} renderItem={renderItem} emptyState={emptyState} />
+      <List skeleton="cards" query={query} items={items} renderItem={renderItem} emptyState={emptyState} />
     </Screen>
   );
 }

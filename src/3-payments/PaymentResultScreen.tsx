@@ -58,7 +58,7 @@ export function PaymentResultScreen({ navigation, route }: ScreenProps<'PaymentR
 
   return (
     <Screen actions={actions}>
-      <QueryView query={paymentQuery}>
+      <QueryView query={paymentQuery} skeleton="result">
         {payment => (
           <StateView
             {...RESULT_STYLES[payment.status]}

@@ -57,9 +57,9 @@ export function LicenceCard({ licence }: { licence: Licence }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.screen, gap: SPACING.lg },
+  card: { gap: SPACING.lg },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  footer: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
+  footer: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xs },
   details: { flex: 1 },
   qrCode: { padding: SPACING.sm, borderRadius: RADIUS },
 });

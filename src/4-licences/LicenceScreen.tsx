@@ -26,7 +26,7 @@ export function LicenceScreen({ route }: ScreenProps<'Licence'>): ReactElement {
   const actions = usePdfActions(file);
   return (
     <Screen title={t('licences.title')} query={query} actions={actions}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="article">
         {licence => (
           <>
             <LicenceCard licence={licence} />

@@ -49,6 +49,7 @@ export function MyLicencesScreen({ navigation }: ScreenProps<'MyLicences'>): Rea
         onSelect={setFilter}
       />
       <List
+        skeleton="cards"
         query={query}
         items={query.data}
         emptyState={emptyState}

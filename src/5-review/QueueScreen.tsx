@@ -69,6 +69,7 @@ export function QueueScreen({ navigation }: ScreenProps<'Queue'>): ReactElement 
         onSelect={setFilter}
       />
       <List
+        skeleton="cards"
         key={filter}
         query={{ ...query, refetch: () => Promise.all([query.refetch(), countsQuery.refetch()]) }}
         items={query.data}

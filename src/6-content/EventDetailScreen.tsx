@@ -65,7 +65,9 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactE
           : []
       }
     >
-      <QueryView query={query}>{item => <EventArticle item={item} />}</QueryView>
+      <QueryView query={query} skeleton="article">
+        {item => <EventArticle item={item} />}
+      </QueryView>
       {addition.data === 'denied' && (
         <Sheet
           title={t('content.calendarDeniedTitle')}

@@ -27,7 +27,9 @@ export function NewsDetailScreen({ route }: ScreenProps<'NewsDetail'>): ReactEle
         )
       }
     >
-      <QueryView query={query}>{item => <NewsArticle item={item} />}</QueryView>
+      <QueryView query={query} skeleton="article">
+        {item => <NewsArticle item={item} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -22,6 +22,7 @@ import { Text } from '../components/Text';
 import { showErrorToast } from '../components/toast';
 import { localize } from '../i18n';
 import { formatTimestamp } from '../i18n/dates';
+import { preventNumberBreaks } from '../i18n/text';
 import { PILL_RADIUS, SPACING, type Tone, useColors } from '../theme';
 
 const KIND_ICONS: Record<InboxEntry['kind'], { name: IconName; tone: Tone }> = {
@@ -91,7 +92,7 @@ function InboxCard({ entry, onPress }: { entry: InboxEntry; onPress(): void }): 
       <IconTile {...KIND_ICONS[entry.kind]} />
       <View style={styles.texts}>
         <Text variant={entry.read ? 'body' : 'label'}>{localize(entry, 'title')}</Text>
-        <Text variant="caption">{localize(entry, 'body')}</Text>
+        <Text variant="caption">{preventNumberBreaks(localize(entry, 'body'))}</Text>
         <Text variant="caption" color="textSecondary">
           {[upperFirst(formatTimestamp(entry.sentAt)), ...channelNames].join(' · ')}
         </Text>

@@ -22,7 +22,7 @@ export function MinistryScreen(): ReactElement {
   const query = useMinistryQuery();
   return (
     <Screen title={t('settings.ministry')} query={query}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="article">
         {ministry => (
           <>
             <BrandCard style={styles.hero}>

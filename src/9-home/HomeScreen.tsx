@@ -60,13 +60,13 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         title={t('catalogue.title')}
         link={{ label: t('common.seeAll'), onPress: () => openTab('Catalogue') }}
       >
-        <QueryView query={catalogueQuery} skeleton="list">
+        <QueryView query={catalogueQuery} skeleton="tiles">
           {catalogue => <DepartmentTiles catalogue={catalogue} />}
         </QueryView>
       </Section>
       {/* Without the catalogue, the section above already shows the skeleton or the error. */}
       {(catalogueQuery.data ?? homeQuery.data) && (
-        <QueryView query={homeQuery} skeleton="list">
+        <QueryView query={homeQuery} skeleton="article">
           {content => <LatestContent content={content} />}
         </QueryView>
       )}
@@ -75,7 +75,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
 }
 
 function getGreeting(user: User | null): string {
-  const greeting = t(convertToQatarTime(Date.now()).getUTCHours() < 12 ? 'home.morning' : 'home.afternoon');
+  const hour = convertToQatarTime(Date.now()).getUTCHours();
+  const greeting = t(hour < 12 ? 'home.morning' : hour < 17 ? 'home.afternoon' : 'home.evening');
   // The first word of a company's name is not a name, and neither is the first half of عبد الله.
   const firstName = user?.idType === 'personal' ? /^(عبد |Abdul )?\S+/.exec(user.fullName)?.[0] : undefined;
   return firstName ? t('home.greeting', { greeting, name: isolateText(firstName) }) : greeting;

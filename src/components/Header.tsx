@@ -43,5 +43,5 @@ export function Header({ title, leading, trailing }: HeaderProps): ReactElement 
 const styles = StyleSheet.create({
   header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.sm },
   firstScreenHeader: { paddingStart: SPACING.screen, paddingTop: SPACING.md },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACING.xs, paddingEnd: SPACING.md },
 });

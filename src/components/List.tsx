@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
-import { SPACING, useColors } from '../theme';
+import { SPACING } from '../theme';
 import { LinkButton } from './Button';
 import { QueryPlaceholder, type QueryState } from './QueryView';
+import { Skeleton, type SkeletonShape } from './Skeleton';
 import { StateView, type StateViewProps } from './StateView';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -22,6 +23,7 @@ interface ListProps<Item> {
   renderItem(item: Item): ReactElement;
   emptyState: StateViewProps;
   header?: ReactElement;
+  skeleton?: SkeletonShape;
 }
 
 /** The one list: virtualized, paged and refreshable, with its loading, error and empty states. */
@@ -31,7 +33,9 @@ export function List<Item extends { id: string }>({
   renderItem,
   emptyState,
   header,
+  skeleton = 'rows',
 }: ListProps<Item>): ReactElement {
+  const { t } = useTranslation();
   const refreshControl = useRefreshControl(query.refetch);
 
   function fetchNextPage(): void {
@@ -48,17 +52,17 @@ export function List<Item extends { id: string }>({
       ListHeaderComponent={header}
       ListEmptyComponent={
         query.data === undefined ? (
-          <QueryPlaceholder query={query} skeleton="list" />
+          <QueryPlaceholder query={query} skeleton={skeleton} />
         ) : (
           <StateView {...emptyState} />
         )
       }
       ListFooterComponent={
-        <ListFooter
-          isLoading={query.isFetchingNextPage}
-          hasFailed={query.isFetchNextPageError}
-          onRetry={fetchNextPage}
-        />
+        query.isFetchingNextPage ? (
+          <Skeleton shape={skeleton} itemCount={1} />
+        ) : query.isFetchNextPageError ? (
+          <LinkButton label={t('common.loadMore')} onPress={fetchNextPage} />
+        ) : null
       }
       onEndReached={query.isFetchNextPageError ? undefined : fetchNextPage}
       refreshControl={refreshControl}
@@ -67,21 +71,6 @@ export function List<Item extends { id: string }>({
       contentContainerStyle={styles.content}
     />
   );
-}
-
-interface ListFooterProps {
-  isLoading?: boolean;
-  hasFailed?: boolean;
-  onRetry(): void;
-}
-
-function ListFooter({ isLoading, hasFailed, onRetry }: ListFooterProps): ReactElement | null {
-  const { t } = useTranslation();
-  const colors = useColors();
-  if (isLoading) {
-    return <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />;
-  }
-  return hasFailed ? <LinkButton label={t('common.loadMore')} onPress={onRetry} /> : null;
 }
 
 const styles = StyleSheet.create({

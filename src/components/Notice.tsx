@@ -1,10 +1,12 @@
-import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { getLanguage } from '../i18n';
 import { describeError } from '../i18n/errors';
-import { type ColorName, RADIUS, SPACING, type Tone, TONES, useColors } from '../theme';
+import { type ColorName, RADIUS, SPACING, type Tone, TONES, TYPOGRAPHY, useColors } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps extends PropsWithChildren {
   tone: Tone;
@@ -36,9 +38,13 @@ export function Hint({
   icon = 'information-circle-outline',
   color = 'textSecondary',
 }: HintProps): ReactElement {
+  const { lineHeight = 0 } = TYPOGRAPHY[getLanguage()].caption;
+  const firstLineHeight = lineHeight * useWindowDimensions().fontScale;
   return (
     <View style={styles.hint}>
-      <Icon name={icon} size={18} color={color} />
+      <View style={[styles.hintIcon, { height: firstLineHeight }]}>
+        <Icon name={icon} size={18} color={color} />
+      </View>
       <Text variant="caption" color={color}>
         {text}
       </Text>
@@ -48,7 +54,7 @@ export function Hint({
 
 /** Screen readers announce the message when it appears. */
 export function ErrorMessage({ message }: { message: string }): ReactElement {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   return <Hint text={message} icon="alert-circle" color="error" />;
 }
 
@@ -59,5 +65,6 @@ export function RequestError({ error }: { error: unknown }): ReactElement | null
 
 const styles = StyleSheet.create({
   notice: { padding: SPACING.lg, gap: SPACING.xs, borderRadius: RADIUS },
-  hint: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  hint: { flexDirection: 'row', gap: SPACING.sm },
+  hintIcon: { justifyContent: 'center' },
 });

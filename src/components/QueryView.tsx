@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Skeleton, type SkeletonShape } from './Skeleton';
 import { StateView } from './StateView';
+import { useAnnouncement } from './useAnnouncement';
 import { ApiError, isUnreachableError } from '../api/ApiError';
 import { describeError } from '../i18n/errors';
 
@@ -41,11 +42,13 @@ export function QueryPlaceholder({
 export function ErrorView({ error, onRetry }: { error: unknown; onRetry(): unknown }): ReactElement {
   const { t } = useTranslation();
   const isNetworkError = isUnreachableError(error);
+  const title = t(isNetworkError ? 'common.noConnection' : 'common.errorTitle');
+  useAnnouncement(title);
   return (
     <StateView
       icon={isNetworkError ? 'cloud-offline-outline' : 'alert-circle-outline'}
       tone={isNetworkError ? 'warning' : 'error'}
-      title={t(isNetworkError ? 'common.noConnection' : 'common.errorTitle')}
+      title={title}
       message={describeError(error)}
       action={{ label: t('common.tryAgain'), variant: 'secondary', onPress: onRetry }}
     />

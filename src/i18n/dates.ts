@@ -52,7 +52,9 @@ export function formatShortDate(calendarDate: string): string {
 }
 
 export function formatTime(timestamp: Timestamp): string {
-  return formatUtcFields(convertToQatarTime(timestamp), { hour: 'numeric', minute: '2-digit' });
+  const time = formatUtcFields(convertToQatarTime(timestamp), { hour: 'numeric', minute: '2-digit' });
+  // The no-break space keeps the Arabic day period on the line of its time.
+  return time.replace(' ', '\u00A0');
 }
 
 /** `today, 10:12` or `7 January, 21:04`. Use `upperFirst` where it starts a line. */

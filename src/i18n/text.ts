@@ -51,3 +51,8 @@ export function isolateLeftToRight(text: string): string {
 export function isolateText(text: string): string {
   return `\u2068${text}\u2069`;
 }
+
+/** Inserts a word joiner after each hyphen before a digit, so that a reference stays on one line. */
+export function preventNumberBreaks(text: string): string {
+  return text.replace(/-(?=[0-9])/g, '-\u2060');
+}

@@ -35,7 +35,7 @@ function VersionChooser({ draftId, onLoadApplication }: ConflictSheetProps): Rea
   if (!draft || !latest) {
     return (
       <Sheet title={t('applications.conflictTitle')} onClose={closeSheet}>
-        <QueryPlaceholder query={query} skeleton="list" />
+        <QueryPlaceholder query={query} skeleton="detail" />
       </Sheet>
     );
   }

@@ -147,16 +147,19 @@ function UploadedDocument({
       <View style={styles.links}>
         <LinkButton
           label={t('applications.view')}
+          style={styles.link}
           onPress={() => navigation.navigate('FileViewer', { title, file: convertToRemoteFile(uploaded) })}
         />
         {!needsReplacement && (
           <LinkButton
             label={t(isReplacing ? 'common.cancel' : 'applications.replace')}
+            style={styles.link}
             onPress={() => setIsReplacing(!isReplacing)}
           />
         )}
         <LinkButton
           label={t('applications.remove')}
+          style={styles.link}
           color="error"
           onPress={() => uploader.removeDocument(slot).catch(showErrorToast)}
         />
@@ -175,8 +178,8 @@ const styles = StyleSheet.create({
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: SPACING.lg,
     marginTop: -SPACING.md,
-    marginStart: 44,
+    marginStart: 40,
   },
+  link: { paddingHorizontal: SPACING.md },
 });

@@ -57,7 +57,7 @@ export function RenewalSheet({ onClose }: { onClose(): void }): ReactElement {
   return (
     <Sheet title={t('applications.membership.renewalTitle')} onClose={onClose}>
       <RequestError error={renewal.error} />
-      <QueryView query={query} skeleton="list">
+      <QueryView query={query} skeleton="rows">
         {memberships =>
           memberships.length > 0 ? (
             <CardList>{memberships.map(renderMembership)}</CardList>

@@ -44,7 +44,7 @@ export function ImageField({ image, upload, onChange }: ImageFieldProps): ReactE
       />
       <ActionBar
         actions={SOURCES.map(({ source, icon }) => ({
-          label: t(`content.editor.imageSources.${source}`),
+          label: t(`applications.sources.${source}`),
           icon,
           variant: 'neutral',
           isBusy: upload.isPending && upload.variables === source,
