@@ -36,7 +36,7 @@ export function LicenceCard({ licence }: { licence: Licence }): ReactElement {
           <Text variant="caption" color="onBrandSecondary">
             {t('licences.number')}
           </Text>
-          <Text variant="label" color="onBrand" selectable>
+          <Text variant="label" color="onBrand" language="en" selectable>
             {licence.number}
           </Text>
           <Text variant="caption" color="onBrandSecondary">

@@ -16,6 +16,7 @@ import { FilterTabs } from '../components/FilterTabs';
 import { QueryView } from '../components/QueryView';
 import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
+import { useAnnouncement } from '../components/useAnnouncement';
 import type { ScreenProps } from '../navigation/routes';
 import { SPACING, useColors } from '../theme';
 
@@ -106,6 +107,8 @@ function Pager({ pages, page, onSelect }: PagerProps): ReactElement {
   const index = pages.indexOf(page);
   const previousPage = pages[index - 1];
   const nextPage = pages[index + 1];
+  const positionText = t('review.documents.position', { position: index + 1, total: pages.length });
+  useAnnouncement(positionText);
   // Prefetches the next document.
   useLocalFileQuery(convertToRemoteFile((nextPage ?? page).file));
 
@@ -118,9 +121,7 @@ function Pager({ pages, page, onSelect }: PagerProps): ReactElement {
         onPress={() => previousPage && onSelect(previousPage)}
         style={styles.pagerButton}
       />
-      <Text variant="label" aria-live="polite">
-        {t('review.documents.position', { position: index + 1, total: pages.length })}
-      </Text>
+      <Text variant="label">{positionText}</Text>
       <IconButton
         icon="chevron-forward"
         label={t('review.documents.next')}

@@ -17,7 +17,7 @@ export function describeError(error: unknown): string {
     defaultValue: t('errors.unknown'),
   });
   return error.correlationId && isTransientError(error)
-    ? `${message} ${t('common.errorReference', { reference: isolateLeftToRight(error.correlationId) })}`
+    ? `${message}\n${t('common.errorReference', { reference: isolateLeftToRight(error.correlationId) })}`
     : message;
 }
 
