@@ -1,13 +1,7 @@
 import { defineCapture } from './capture';
 import { Account } from '../support/Account';
 import { createApplication } from '../support/applications';
-import {
-  createResubmission,
-  flagItem,
-  openReviewBySearch,
-  searchQueue,
-  signInSecondReviewer,
-} from '../support/review';
+import { createResubmission, flagItem, signInSecondReviewer } from '../support/review';
 import { expect } from '../support/test';
 
 const TYPED_TEXTS = {
@@ -24,7 +18,7 @@ defineCapture('review', async ({ openPhone, captureScreen }) => {
   await createApplication(applicant, 'submitted', definition.code);
   const [fieldLabel = ''] = definition.fields.map(field => phone.localize(field, 'label'));
 
-  await openReviewBySearch(phone, reference);
+  await phone.openReview(reference);
   await flagItem(phone, fieldLabel, texts.comment);
   await captureScreen(phone, 'review-resubmission');
   await phone.getRow('consent.jpg').evaluate(row => row.scrollIntoView({ block: 'center' }));
@@ -57,7 +51,7 @@ defineCapture('queue', async ({ openPhone, captureScreen }) => {
   await captureScreen(phone, 'reply-template-form');
   await phone.tapButton(t('common.close'));
   await phone.goBack();
-  await searchQueue(phone, reference ?? '');
+  await phone.searchQueue(reference ?? '');
   await expect(phone.getText(t('common.noResults'))).toBeVisible();
   await captureScreen(phone, 'queue-no-results');
   await phone.tapButton(t('review.queue.searchIn.all'));

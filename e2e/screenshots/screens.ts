@@ -5,7 +5,6 @@ import { Account, createMobile } from '../support/Account';
 import { createApplication } from '../support/applications';
 import { openDeepLink, reinstallApp, signInEditor } from '../support/content';
 import type { Phone } from '../support/Phone';
-import { openReviewBySearch } from '../support/review';
 
 /** `Tabs` is a navigator, and shows the other routes. */
 export type ScreenName =
@@ -215,7 +214,7 @@ export const SCREENS: Record<ScreenName, ScreenDefinition> = {
   },
   ReviewDetail: {
     from: 'Queue',
-    open: (phone, { resubmitted }) => openReviewBySearch(phone, resubmitted.reference),
+    open: (phone, { resubmitted }) => phone.openReview(resubmitted.reference),
     dataUrl: /api\/review\/applications\//,
   },
   ReviewDocuments: { from: 'ReviewDetail', open: phone => phone.tapRow('consent.jpg'), dataUrl: /\/file$/ },
