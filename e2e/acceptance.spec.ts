@@ -1,8 +1,9 @@
+import type { Licence, Schemas } from '../src/api/types';
+
 import { Account, listSentMessages } from './support/Account';
 import { createApplication, createDraft, createMembership, RETURN_NOTE } from './support/applications';
 import { openMembershipForm } from './support/memberships';
 import { expect, test } from './support/test';
-import type { Licence, Schemas } from '../src/api/types';
 
 const SERVICE_NAME = 'Copying and binding centre licence';
 const DAY_MS = 86_400_000;

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Schemas } from '../src/api/types';
+
 import { Account, callApi } from './support/Account';
 import { createApplication, SAMPLE_PHOTO_PATH } from './support/applications';
 import { createEvent, createNewsItem, createTitle, openDeepLink, signInEditor } from './support/content';
 import type { Phone } from './support/Phone';
 import { expect, test } from './support/test';
-import type { Schemas } from '../src/api/types';
 
 async function findNewsItem(titleEn: string) {
   const { items } = await callApi<Schemas['Page_NewsResponse_']>('GET', '/news');

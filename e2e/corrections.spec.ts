@@ -1,3 +1,5 @@
+import type { Application } from '../src/api/types';
+
 import { Account } from './support/Account';
 import {
   createApplication,
@@ -7,7 +9,6 @@ import {
 } from './support/applications';
 import { countTaps } from './support/countTaps';
 import { expect, test } from './support/test';
-import type { Application } from '../src/api/types';
 
 const SERVICE_NAME = 'Copying and binding centre licence';
 const LEASE_FLAG = { target: 'document', key: 'lease', comment: 'The stamp is not readable.' } as const;

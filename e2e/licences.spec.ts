@@ -1,8 +1,9 @@
+import type { Application, Licence, Page } from '../src/api/types';
+
 import { Account } from './support/Account';
 import { createApplication } from './support/applications';
 import { countTaps } from './support/countTaps';
 import { expect, test } from './support/test';
-import type { Application, Licence, Page } from '../src/api/types';
 
 test('a renewal takes at most 4 taps from the licence', async ({ openPhone }) => {
   // The API cannot backdate a licence, so this renews one of the demo data. No other test may use it.

@@ -1,8 +1,9 @@
+import type { Review } from '../src/api/types';
+
 import { Account } from './support/Account';
 import { createApplication, RETURN_NOTE } from './support/applications';
 import { openDeepLink, resetPushPrompt } from './support/content';
 import { expect, test } from './support/test';
-import type { Review } from '../src/api/types';
 
 async function returnApplication(applicationId: string) {
   const reviewer = await Account.signInReviewer('PUB');

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import type { Application, Page } from '../src/api/types';
+
 import { Account, createEmail } from './support/Account';
 import { createApplication, SAMPLE_PDF_PATH } from './support/applications';
 import type { Phone } from './support/Phone';

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Application, Review } from '../src/api/types';
+
 import { Account } from './support/Account';
 import { createApplication, RETURN_NOTE } from './support/applications';
+import { countTaps } from './support/countTaps';
 import type { Phone, PhoneOptions } from './support/Phone';
 import { createResubmission, createTemplateTexts, flagItem, signInSecondReviewer } from './support/review';
-import { countTaps } from './support/countTaps';
 import { expect, test } from './support/test';
-import type { Application, Review } from '../src/api/types';
 
 async function openNewReview(openPhone: (options: PhoneOptions) => Promise<Phone>) {
   const applicant = await Account.createApplicant();

@@ -1,7 +1,8 @@
+import type { Schemas } from '../src/api/types';
+
 import { Account, callApi } from './support/Account';
 import { reinstallApp } from './support/content';
 import { expect, test } from './support/test';
-import type { Schemas } from '../src/api/types';
 
 test('the first launch continues with the introduction after the restart into Arabic', async ({
   openPhone,

@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import type { Licence } from '../src/api/types';
+
 import { Account } from './support/Account';
 import { API_URL } from './support/addresses';
 import { createApplication } from './support/applications';
 import { expect, test } from './support/test';
-import type { Licence } from '../src/api/types';
 
 test.use({ viewport: { width: 320, height: 640 } });
 

@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
 
-import type { SampleData } from './sampleData';
-import { type ScreenName, SCREENS } from './screens';
 import { PREVIEW_URL } from '../support/addresses';
 import type { Phone, PhoneOptions } from '../support/Phone';
+
+import type { SampleData } from './sampleData';
+import { type ScreenName, SCREENS } from './screens';
 
 export const SCREEN_NAMES = Object.keys(SCREENS) as ScreenName[];
 

@@ -1,8 +1,9 @@
-import { waitForContent } from './ScreenNavigator';
 import type { Language } from '../../src/api/types';
 import type { Account } from '../support/Account';
 import type { Phone } from '../support/Phone';
 import { test } from '../support/test';
+
+import { waitForContent } from './ScreenNavigator';
 
 const LANGUAGES: Language[] = ['en', 'ar'];
 const THEMES = ['dark', 'light'] as const;

@@ -1,6 +1,7 @@
-import { defineCapture } from './capture';
 import type { Schemas } from '../../src/api/types';
 import { Account, callApi } from '../support/Account';
+
+import { defineCapture } from './capture';
 
 defineCapture('news and events', async ({ openPhone, captureScreen }) => {
   const { news, events } = await callApi<Schemas['HomeResponse']>('GET', '/home');

@@ -1,7 +1,8 @@
-import { defineCapture } from './capture';
 import { Account } from '../support/Account';
 import { createApplication, getService, SAMPLE_PHOTO_PATH } from '../support/applications';
 import { expect } from '../support/test';
+
+import { defineCapture } from './capture';
 
 const COMMENTS = {
   en: {

@@ -1,7 +1,8 @@
-import { defineCapture } from './capture';
 import type { Schemas } from '../../src/api/types';
 import { callApi } from '../support/Account';
 import { signInEditor } from '../support/content';
+
+import { defineCapture } from './capture';
 
 defineCapture('content editor', async ({ openPhone, captureScreen }) => {
   const { news } = await callApi<Schemas['HomeResponse']>('GET', '/home');

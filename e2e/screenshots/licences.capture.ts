@@ -1,7 +1,8 @@
-import { defineCapture } from './capture';
 import { Account } from '../support/Account';
 import { openMembershipForm } from '../support/memberships';
 import { expect } from '../support/test';
+
+import { defineCapture } from './capture';
 
 defineCapture('licences', async ({ openPhone, captureScreen }) => {
   const phone = await openPhone(await Account.signIn('company@example.com'));

@@ -1,8 +1,9 @@
-import { defineCapture } from './capture';
 import { Account } from '../support/Account';
 import { createApplication } from '../support/applications';
 import { createResubmission, flagItem, signInSecondReviewer } from '../support/review';
 import { expect } from '../support/test';
+
+import { defineCapture } from './capture';
 
 const TYPED_TEXTS = {
   en: { name: 'Noora Al-Kuwari', comment: 'Write the title as it appears on the script.' },

@@ -1,10 +1,11 @@
-import type { SampleData } from './sampleData';
 import { LANGUAGE_NAMES } from '../../src/i18n/languages';
 import type { Routes } from '../../src/navigation/routes';
 import { Account, createMobile } from '../support/Account';
 import { createApplication } from '../support/applications';
 import { openDeepLink, reinstallApp, signInEditor } from '../support/content';
 import type { Phone } from '../support/Phone';
+
+import type { SampleData } from './sampleData';
 
 /** `Tabs` is a navigator, and shows the other routes. */
 export type ScreenName =

@@ -1,8 +1,9 @@
-import { defineCapture } from './capture';
 import { LANGUAGE_NAMES } from '../../src/i18n/languages';
 import { Account } from '../support/Account';
 import { createApplication } from '../support/applications';
 import { reinstallApp, resetPushPrompt } from '../support/content';
+
+import { defineCapture } from './capture';
 
 defineCapture('settings', async ({ openPhone, captureScreen }) => {
   const account = await Account.createApplicant();

@@ -1,12 +1,13 @@
 import type { Page, Route } from '@playwright/test';
 import mapValues from 'lodash/mapValues';
 
+import type { Phone } from '../support/Phone';
+import { test } from '../support/test';
+
 import { type CaptureTools, defineCapture } from './capture';
 import { createSampleData } from './sampleData';
 import { SCREEN_NAMES, ScreenNavigator } from './ScreenNavigator';
 import { type ScreenName, SCREENS } from './screens';
-import type { Phone } from '../support/Phone';
-import { test } from '../support/test';
 
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };

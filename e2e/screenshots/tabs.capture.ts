@@ -1,5 +1,6 @@
-import { defineCapture } from './capture';
 import { Account } from '../support/Account';
+
+import { defineCapture } from './capture';
 
 defineCapture('tabs', async ({ openPhone, captureScreen }) => {
   const phone = await openPhone(await Account.signIn('noora@example.com'));

@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
 import { createHash, randomInt, randomUUID } from 'node:crypto';
 
-import { API_URL, FAKES_URL, PREVIEW_URL } from './addresses';
 import { CLIENT_ID, getGoogleEndpoints } from '../../dev/settings';
 import type { Schemas, User } from '../../src/api/types';
+
+import { API_URL, FAKES_URL, PREVIEW_URL } from './addresses';
 
 export interface SentMessage {
   channel: 'sms' | 'email';

@@ -1,10 +1,11 @@
 import { expect, type FileChooser, type FrameLocator, type Locator, type Page } from '@playwright/test';
 import { createInstance, type TFunction } from 'i18next';
 
-import type { Account } from './Account';
 import type { Language } from '../../src/api/types';
 import { ar } from '../../src/i18n/ar';
 import { en } from '../../src/i18n/en';
+
+import type { Account } from './Account';
 
 export interface PhoneOptions {
   account?: Account;
@@ -147,7 +148,12 @@ export class Phone {
 
   async searchQueue(text: string): Promise<void> {
     await this.tapTab(this.t('common.tabs.Queue'));
+    // The search is debounced, and its result replaces the list's rows.
+    const searchResponse = this.page.waitForResponse(
+      response => new URL(response.url()).searchParams.get('search') === text,
+    );
     await this.page.getByRole('searchbox').fill(text);
+    await searchResponse;
   }
 
   async openReview(reference: string | null): Promise<void> {

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { Account, callApi } from './Account';
 import type { Application, FieldDef, FormValues, Review, Schemas, Service } from '../../src/api/types';
+
+import { Account, callApi } from './Account';
 
 /** Three fields, one required document and a fee of QAR 150.00. */
 export const DEFAULT_SERVICE_CODE = 'PUB-15';

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Schemas } from '../../src/api/types';
+
 import { Account } from './Account';
 import type { Phone } from './Phone';
-import type { Schemas } from '../../src/api/types';
 
 export function signInEditor(): Promise<Account> {
   return Account.signIn('editor@example.com');

@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
 
+import type { Service } from '../../src/api/types';
+
 import { Account, createEmail, createMobile, readMobileCode } from './Account';
 import { getService, SAMPLE_PDF_PATH, SAMPLE_PHOTO_PATH } from './applications';
 import type { Phone } from './Phone';
-import type { Service } from '../../src/api/types';
 
 /** Called at each screen of the flow. */
 export type ScreenObserver = (phone: Phone, screenName: string) => Promise<void>;

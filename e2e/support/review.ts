@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
+import type { Application, Review, Schemas } from '../../src/api/types';
+
 import { Account } from './Account';
 import { createApplication, SAMPLE_PHOTO_PATH } from './applications';
 import type { Phone } from './Phone';
-import type { Application, Review, Schemas } from '../../src/api/types';
 
 /** Six fields and four document slots. */
-export const THEATRE_SERVICE_CODE = 'ART-06';
+const THEATRE_SERVICE_CODE = 'ART-06';
 
 export function signInSecondReviewer(): Promise<Account> {
   return Account.signIn('reviewer.pub2@example.com');
@@ -42,16 +43,6 @@ export async function createResubmission(applicant: Account): Promise<Applicatio
 export function createTemplateTexts(): Schemas['ReplyTemplateRequest'] {
   const suffix = randomUUID().slice(0, 8);
   return { textAr: `الصفحة الأخيرة ناقصة ${suffix}`, textEn: `The last page is missing ${suffix}` };
-}
-
-export async function searchQueue(phone: Phone, text: string): Promise<void> {
-  await phone.tapTab(phone.t('common.tabs.Queue'));
-  await phone.page.getByRole('searchbox').fill(text);
-}
-
-export async function openReviewBySearch(phone: Phone, reference: string | null): Promise<void> {
-  await searchQueue(phone, reference ?? '');
-  await phone.tapRow(reference ?? '');
 }
 
 export async function flagItem(phone: Phone, label: string, comment: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { createFakeAdapters } from '../../../dev/testing/fakeAdapters';
@@ -38,6 +38,22 @@ it('shows the reference after a submission', async () => {
   await openDraft();
   await submitForm();
   expect(await screen.findByText('2027-000001')).toBeOnTheScreen();
+});
+
+it('shows the confirmation when a refetch reports the submission before its response', async () => {
+  const draft = await openDraft();
+  let sendResponse;
+  api.addRoute('post', '/applications/*/submit', () => {
+    const submitted = api.addApplication({ ...draft, status: 'submitted', version: 2 });
+    return new Promise(resolve => (sendResponse = () => resolve([200, submitted])));
+  });
+  await submitForm();
+  for (const isConnected of [false, true]) {
+    await act(async () => adapters.connectivity.setConnected(isConnected));
+  }
+  await screen.findByText('No longer editable');
+  await act(async () => sendResponse());
+  expect(await screen.findByText('Request submitted')).toBeOnTheScreen();
 });
 
 it('submits a value that was typed just before', async () => {

@@ -31,18 +31,17 @@ export function SubmitSheet({ draftId, definition, application, onClose }: Submi
   const submission = useSubmitDraftMutation();
   const unchangedFlags = application?.flags.filter(flag => !flag.changed) ?? [];
 
-  function submitDraft(): void {
-    submission.mutate(draftId, {
-      onSuccess: () => {
-        navigation.popToTop();
-        navigation.navigate('Confirmation', { applicationId: draftId });
-      },
-      onError: error => {
-        if (showFieldErrors(form, error) || hasErrorCode(error, 'version_conflict')) {
-          onClose();
-        }
-      },
-    });
+  // A live update can unmount this sheet before the response arrives, which would drop `mutate`'s callbacks.
+  async function submitDraft(): Promise<void> {
+    try {
+      await submission.mutateAsync(draftId);
+      navigation.popToTop();
+      navigation.navigate('Confirmation', { applicationId: draftId });
+    } catch (error) {
+      if (showFieldErrors(form, error) || hasErrorCode(error, 'version_conflict')) {
+        onClose();
+      }
+    }
   }
 
   return (
