@@ -70,10 +70,7 @@ module.exports = {
       {
         'newlines-between': 'always',
         alphabetize: { order: 'asc', caseInsensitive: true },
-        groups: [
-          ['builtin', 'external'],
-          ['parent', 'sibling', 'index'],
-        ],
+        groups: [['builtin', 'external'], 'parent', ['sibling', 'index']],
       },
     ],
     'import/no-duplicates': 'error',

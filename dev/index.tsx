@@ -4,10 +4,11 @@ import { DEV_HOST } from '@env';
 import { Alert, AppRegistry } from 'react-native';
 
 import { name as appName } from '../app.json';
-import { FakePushGateway } from './fakes/FakePushGateway';
-import { CLIENT_ID, getGoogleEndpoints } from './settings';
 import { App } from '../src/App';
 import { createNativeAdapters } from '../src/platform/native';
+
+import { FakePushGateway } from './fakes/FakePushGateway';
+import { CLIENT_ID, getGoogleEndpoints } from './settings';
 
 const host = DEV_HOST ?? 'localhost';
 

@@ -11,6 +11,7 @@ import {
   restartApp,
   storeSession,
 } from '../dev/testing/renderApp';
+
 import { App } from './App';
 
 let adapters, api;

@@ -1,3 +1,6 @@
+import type { Adapters } from '../../src/platform/adapters';
+import { webSocket } from '../../src/platform/native/webSocket';
+
 import { calendar } from './calendar';
 import { filePicker, fileStorage, fileTransfer } from './files';
 import { links, pushGateway } from './notifications';
@@ -5,8 +8,6 @@ import { printing, sharing } from './pdf';
 import { createSignIn } from './signIn';
 import { showSystemDialog } from './systemDialog';
 import { BrowserDatePicker, BrowserPdfView, BrowserWebView } from './views';
-import type { Adapters } from '../../src/platform/adapters';
-import { webSocket } from '../../src/platform/native/webSocket';
 
 const apiUrl = `${location.origin}/api`;
 

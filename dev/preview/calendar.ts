@@ -1,5 +1,6 @@
-import { showSystemDialog } from './systemDialog';
 import type { Calendar } from '../../src/platform/adapters';
+
+import { showSystemDialog } from './systemDialog';
 
 export const calendar: Calendar = {
   async addEvent({ title, location, startsAt, endsAt }) {

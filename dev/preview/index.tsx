@@ -3,8 +3,9 @@ import ioniconsUrl from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf?
 import { createRoot } from 'react-dom/client';
 import { StyleSheet, View } from 'react-native';
 
-import { browserAdapters, getStoredDirection } from './adapters';
 import { App } from '../../src/App';
+
+import { browserAdapters, getStoredDirection } from './adapters';
 
 const fontUrls = import.meta.glob<string>('../../assets/fonts/*.ttf', {
   eager: true,

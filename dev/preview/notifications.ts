@@ -1,6 +1,7 @@
-import { showSystemDialog } from './systemDialog';
 import type { Links } from '../../src/platform/adapters';
 import { FakePushGateway } from '../fakes/FakePushGateway';
+
+import { showSystemDialog } from './systemDialog';
 
 const BANNER_DURATION_MS = 8000;
 

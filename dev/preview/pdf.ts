@@ -1,7 +1,8 @@
 import workerUrl from 'pdfjs-dist/build/pdf.worker.min.mjs?url';
 
-import { showSystemDialog } from './systemDialog';
 import type { Printing, Sharing } from '../../src/platform/adapters';
+
+import { showSystemDialog } from './systemDialog';
 
 /** Draws each page on a canvas whose fallback content is the page's text. */
 export async function renderPdfPages(uri: string): Promise<HTMLCanvasElement[]> {

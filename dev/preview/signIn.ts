@@ -1,5 +1,6 @@
 import type { SignInAdapter } from '../../src/platform/adapters';
 import { CLIENT_ID, getGoogleEndpoints } from '../settings';
+
 import { showSystemDialog } from './systemDialog';
 
 const REDIRECT_URL = `${location.origin}/redirect.html`;

@@ -1,7 +1,8 @@
 import { type CSSProperties, type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 
-import { renderPdfPages } from './pdf';
 import type { DatePickerProps, PdfViewProps, WebViewProps } from '../../src/platform/adapters';
+
+import { renderPdfPages } from './pdf';
 
 export function BrowserDatePicker({ value, label, colorScheme, onChange }: DatePickerProps): ReactElement {
   return (

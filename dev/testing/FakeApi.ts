@@ -2,8 +2,9 @@ import axios, { type AxiosRequestConfig } from 'axios';
 import MockAdapter from 'axios-mock-adapter';
 import isEqual from 'lodash/isEqual';
 
-import { CATALOGUE, createApplication, createUser, DOCUMENT, summarizeApplication } from './fixtures';
 import type { Application, Schemas, User } from '../../src/api/types';
+
+import { CATALOGUE, createApplication, createUser, DOCUMENT, summarizeApplication } from './fixtures';
 
 type Reply = [status: number, body?: unknown];
 type Handler = (request: AxiosRequestConfig) => Reply | Promise<Reply>;

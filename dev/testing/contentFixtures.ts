@@ -1,5 +1,6 @@
-import type { FakeApi } from './FakeApi';
 import type { EventItem, NewsItem } from '../../src/api/content';
+
+import type { FakeApi } from './FakeApi';
 
 const NO_IMAGE = { imageId: null, imageUrl: null, thumbnailUrl: null };
 

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { FakeWebSocket } from './FakeWebSocket';
 import type { TokenPair } from '../../src/api/types';
 import type {
   Adapters,
@@ -10,6 +9,8 @@ import type {
   TokenStorage,
 } from '../../src/platform/adapters';
 import { FakePushGateway } from '../fakes/FakePushGateway';
+
+import { FakeWebSocket } from './FakeWebSocket';
 
 export const API_URL = 'https://api.test';
 

@@ -1,7 +1,8 @@
-import { FakeApi } from './FakeApi';
-import { createApplication, createUser, SERVICE } from './fixtures';
 import type { QueueItem, ReplyTemplate } from '../../src/api/review';
 import type { Review } from '../../src/api/types';
+
+import { FakeApi } from './FakeApi';
+import { createApplication, createUser, SERVICE } from './fixtures';
 
 export const REVIEWER = createUser({ id: 'reviewer-1', role: 'reviewer', fullName: 'Maryam Al-Sulaiti' });
 export const COLLEAGUE_ASSIGNMENT = { reviewerId: 'reviewer-2', reviewerName: 'Saad Al-Kaabi' };

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useChangeLanguage } from './useChangeLanguage';
 import type { Language } from '../api/types';
 import { BrandCard } from '../components/BrandCard';
 import { Card } from '../components/Card';
@@ -14,6 +13,8 @@ import { LANGUAGE_OPTIONS } from '../i18n/languageOptions';
 import { useAppDispatch } from '../store/hooks';
 import { updateSettings } from '../store/settings';
 import { SPACING } from '../theme';
+
+import { useChangeLanguage } from './useChangeLanguage';
 
 /** The first screen of a new installation. Each text appears in both languages. */
 export function LanguageChoiceScreen(): ReactElement {

@@ -15,6 +15,7 @@ import { normalizeDigits } from '../i18n/text';
 import type { ScreenProps } from '../navigation/routes';
 import { useSignedInUser } from '../store/hooks';
 import { SPACING } from '../theme';
+
 import { useCompleteAccountStep } from './useAccountSteps';
 
 const CODE_LENGTH = 6;

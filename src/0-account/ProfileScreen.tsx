@@ -2,8 +2,6 @@ import { type ReactElement, useEffect } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { createProfileRequest, getProfileFields } from './profileFields';
-import { useCompleteAccountStep } from './useAccountSteps';
 import { useUpdateProfileMutation } from '../api/account';
 import { DiscardGuard } from '../components/DiscardGuard';
 import { FormFields } from '../components/form/FormFields';
@@ -13,6 +11,9 @@ import { Text } from '../components/Text';
 import { showErrorToast } from '../components/toast';
 import type { ScreenProps } from '../navigation/routes';
 import { useSignedInUser } from '../store/hooks';
+
+import { createProfileRequest, getProfileFields } from './profileFields';
+import { useCompleteAccountStep } from './useAccountSteps';
 
 export function ProfileScreen({ route }: ScreenProps<'Profile'>): ReactElement {
   const { t } = useTranslation();

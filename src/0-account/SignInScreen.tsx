@@ -16,6 +16,7 @@ import { LANGUAGE_NAMES } from '../i18n/languages';
 import type { ScreenProps } from '../navigation/routes';
 import { useAppSelector } from '../store/hooks';
 import { SPACING } from '../theme';
+
 import { useCompleteAccountStep } from './useAccountSteps';
 import { useChangeLanguage } from './useChangeLanguage';
 

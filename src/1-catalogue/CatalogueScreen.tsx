@@ -2,10 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeDepartment, getDepartmentIcon } from './catalogue';
-import { DraftList, useDraftSummaries } from './DraftList';
-import { ServiceList } from './ServiceList';
-import { useOpenDepartment } from './useOpenDepartment';
 import { type Catalogue, useCatalogueQuery } from '../api/catalogue';
 import { CardList } from '../components/Card';
 import { QueryView } from '../components/QueryView';
@@ -16,6 +12,11 @@ import { SearchField } from '../components/SearchField';
 import { Section } from '../components/Section';
 import { localize } from '../i18n';
 import type { AppNavigation } from '../navigation/routes';
+
+import { describeDepartment, getDepartmentIcon } from './catalogue';
+import { DraftList, useDraftSummaries } from './DraftList';
+import { ServiceList } from './ServiceList';
+import { useOpenDepartment } from './useOpenDepartment';
 
 const MAX_DRAFT_COUNT = 3;
 

@@ -1,13 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getDepartmentServices } from './catalogue';
-import { ServiceList } from './ServiceList';
 import { useCatalogueQuery } from '../api/catalogue';
 import { Screen } from '../components/Screen';
 import { SearchField } from '../components/SearchField';
 import { localize } from '../i18n';
 import type { ScreenProps } from '../navigation/routes';
+
+import { getDepartmentServices } from './catalogue';
+import { ServiceList } from './ServiceList';
 
 export function DepartmentScreen({ route }: ScreenProps<'Department'>): ReactElement {
   const { t } = useTranslation();

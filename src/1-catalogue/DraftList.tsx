@@ -2,12 +2,13 @@ import uniqBy from 'lodash/uniqBy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatApplicationTitle } from './catalogue';
 import { useApplicationsQuery } from '../api/applications';
 import { CardList } from '../components/Card';
 import { Row } from '../components/Row';
 import { type DraftSummary, useDeviceDrafts } from '../drafts/useDeviceDrafts';
 import { formatTimestamp } from '../i18n/dates';
+
+import { formatApplicationTitle } from './catalogue';
 
 export function useDraftSummaries(): DraftSummary[] {
   const serverDrafts = useApplicationsQuery('drafts').data ?? [];

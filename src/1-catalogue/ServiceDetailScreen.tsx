@@ -2,8 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
-import { DraftList, useDraftSummaries } from './DraftList';
-import { ServiceOverview } from './ServiceOverview';
 import { getNextAccountStep } from '../0-account/useAccountSteps';
 import { useCatalogueQuery } from '../api/catalogue';
 import { useMembershipsQuery } from '../api/licences';
@@ -14,6 +12,9 @@ import { StateView } from '../components/StateView';
 import { localize } from '../i18n';
 import type { ScreenProps } from '../navigation/routes';
 import { useUser } from '../store/hooks';
+
+import { DraftList, useDraftSummaries } from './DraftList';
+import { ServiceOverview } from './ServiceOverview';
 
 export function ServiceDetailScreen({ navigation, route }: ScreenProps<'ServiceDetail'>): ReactElement {
   const { t } = useTranslation();

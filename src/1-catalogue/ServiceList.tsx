@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { searchServices } from './catalogue';
 import type { Service } from '../api/types';
 import { CardList } from '../components/Card';
 import { List } from '../components/List';
@@ -11,6 +10,8 @@ import { Row } from '../components/Row';
 import { localize } from '../i18n';
 import { formatFee } from '../i18n/numbers';
 import type { AppNavigation } from '../navigation/routes';
+
+import { searchServices } from './catalogue';
 
 interface ServiceListProps {
   query: QueryState;

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeAcceptedFiles } from './catalogue';
 import type { Service } from '../api/types';
 import { CardList } from '../components/Card';
 import { Chip } from '../components/Chip';
@@ -12,6 +11,8 @@ import { Section } from '../components/Section';
 import { Text } from '../components/Text';
 import { localize } from '../i18n';
 import { formatFee, parseDirhams } from '../i18n/numbers';
+
+import { describeAcceptedFiles } from './catalogue';
 
 export function ServiceOverview({ service }: { service: Service }): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { getDepartmentServices } from './catalogue';
 import type { Catalogue } from '../api/catalogue';
 import type { AppNavigation } from '../navigation/routes';
+
+import { getDepartmentServices } from './catalogue';
 
 /** Returns a function that opens a department's list, or its service directly if it has only one. */
 export function useOpenDepartment(catalogue: Catalogue): (departmentId: string) => void {

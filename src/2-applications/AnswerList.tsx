@@ -5,6 +5,7 @@ import type { FieldDef, FormValues } from '../api/types';
 import { CardList } from '../components/Card';
 import { ValueRow } from '../components/Row';
 import { localize } from '../i18n';
+
 import { formatAnswer } from './answers';
 
 export function AnswerList({ fields, values }: { fields: FieldDef[]; values: FormValues }): ReactElement {

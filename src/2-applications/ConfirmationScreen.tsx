@@ -11,6 +11,7 @@ import { Text } from '../components/Text';
 import { useOpenTab } from '../components/useOpenTab';
 import type { ScreenProps } from '../navigation/routes';
 import { SPACING } from '../theme';
+
 import { describeExpectedDecision } from './describeProgress';
 
 export function ConfirmationScreen({ navigation, route }: ScreenProps<'Confirmation'>): ReactElement {

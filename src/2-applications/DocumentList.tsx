@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { convertToRemoteFile, describeFile, getFileIcon } from './documents';
 import type { ApplicationDocument, DocDef } from '../api/types';
 import { CardList } from '../components/Card';
 import { Row } from '../components/Row';
 import { localize } from '../i18n';
 import type { AppNavigation } from '../navigation/routes';
+
+import { convertToRemoteFile, describeFile, getFileIcon } from './documents';
 
 export function DocumentList({
   slots,

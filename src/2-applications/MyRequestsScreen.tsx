@@ -2,9 +2,6 @@ import uniqBy from 'lodash/uniqBy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeProgress } from './describeProgress';
-import { getApplicationRoute } from './getApplicationRoute';
-import { RequestCard } from './RequestCard';
 import { formatApplicationTitle } from '../1-catalogue/catalogue';
 import { useApplicationsQuery } from '../api/applications';
 import type { ApplicationFilter, ApplicationSummary } from '../api/types';
@@ -17,6 +14,10 @@ import { useOpenTab } from '../components/useOpenTab';
 import { type DraftSummary, useDeviceDrafts } from '../drafts/useDeviceDrafts';
 import { formatTimestamp } from '../i18n/dates';
 import type { ScreenProps } from '../navigation/routes';
+
+import { describeProgress } from './describeProgress';
+import { getApplicationRoute } from './getApplicationRoute';
+import { RequestCard } from './RequestCard';
 
 const FILTERS: ApplicationFilter[] = ['all', 'needsAction', 'drafts', 'inProgress', 'issued', 'closed'];
 

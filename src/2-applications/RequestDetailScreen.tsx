@@ -1,12 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AnswerList } from './AnswerList';
-import { DocumentList } from './DocumentList';
-import { getApplicationRoute } from './getApplicationRoute';
-import { StatusNotice } from './StatusNotice';
-import { Timeline } from './Timeline';
-import { WithdrawSheet } from './WithdrawSheet';
 import { useApplicationQuery, useCopyApplicationMutation } from '../api/applications';
 import type { Application } from '../api/types';
 import type { Action } from '../components/ActionBar';
@@ -21,6 +15,13 @@ import { isEditable } from '../drafts/draft';
 import { localize } from '../i18n';
 import { formatAmount } from '../i18n/numbers';
 import type { ScreenProps } from '../navigation/routes';
+
+import { AnswerList } from './AnswerList';
+import { DocumentList } from './DocumentList';
+import { getApplicationRoute } from './getApplicationRoute';
+import { StatusNotice } from './StatusNotice';
+import { Timeline } from './Timeline';
+import { WithdrawSheet } from './WithdrawSheet';
 
 export function RequestDetailScreen({ navigation, route }: ScreenProps<'RequestDetail'>): ReactElement {
   const { t } = useTranslation();

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CorrectionNotice } from './CorrectionNotice';
-import { describeExpectedDecision } from './describeProgress';
 import type { Application } from '../api/types';
 import { STATUS_TONES } from '../components/Chip';
 import { Notice } from '../components/Notice';
 import { isolateText } from '../i18n/text';
+
+import { CorrectionNotice } from './CorrectionNotice';
+import { describeExpectedDecision } from './describeProgress';
 
 /** What the status means for the applicant, with the reviewer's note. */
 export function StatusNotice({ application }: { application: Application }): ReactElement | null {

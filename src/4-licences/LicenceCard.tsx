@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import { describeValidity } from './describeLicence';
-import { LicenceStateChip } from './LicenceStateChip';
 import type { Licence } from '../api/types';
 import { BrandCard } from '../components/BrandCard';
 import { Logo } from '../components/Logo';
@@ -12,6 +10,9 @@ import { Text } from '../components/Text';
 import { localize } from '../i18n';
 import { isolateText } from '../i18n/text';
 import { ColorSchemeContext, RADIUS, SPACING, useColors } from '../theme';
+
+import { describeValidity } from './describeLicence';
+import { LicenceStateChip } from './LicenceStateChip';
 
 export function LicenceCard({ licence }: { licence: Licence }): ReactElement {
   const { t } = useTranslation();

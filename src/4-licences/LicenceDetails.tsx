@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getClubName } from './describeLicence';
 import type { Licence } from '../api/types';
 import { LinkButton } from '../components/Button';
 import { CardList } from '../components/Card';
@@ -13,6 +12,8 @@ import { formatAmount } from '../i18n/numbers';
 import { isolateLeftToRight, isolateText } from '../i18n/text';
 import type { AppNavigation } from '../navigation/routes';
 import { SPACING } from '../theme';
+
+import { getClubName } from './describeLicence';
 
 export function LicenceDetails({ licence }: { licence: Licence }): ReactElement {
   const { t } = useTranslation();

@@ -3,9 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LicenceCard } from './LicenceCard';
-import { LicenceDetails } from './LicenceDetails';
-import { LicenceNotice } from './LicenceNotice';
 import type { RemoteFile } from '../api/files';
 import { getLicenceFile, useLicenceQuery } from '../api/licences';
 import { FileView } from '../components/FileView';
@@ -15,6 +12,10 @@ import { Section } from '../components/Section';
 import { usePdfActions } from '../components/usePdfActions';
 import type { AppNavigation, ScreenProps } from '../navigation/routes';
 import { RADIUS } from '../theme';
+
+import { LicenceCard } from './LicenceCard';
+import { LicenceDetails } from './LicenceDetails';
+import { LicenceNotice } from './LicenceNotice';
 
 const A4_ASPECT_RATIO = 210 / 297;
 

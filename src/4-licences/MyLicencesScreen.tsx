@@ -2,8 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { describeValidity, getClubName } from './describeLicence';
-import { LicenceStateChip } from './LicenceStateChip';
 import { RequestCard } from '../2-applications/RequestCard';
 import { type LicenceFilter, type LicenceItem, useLicencePrefetch, useLicencesQuery } from '../api/licences';
 import { FilterTabs } from '../components/FilterTabs';
@@ -16,6 +14,9 @@ import { localize } from '../i18n';
 import { isolateText } from '../i18n/text';
 import type { ScreenProps } from '../navigation/routes';
 import { SPACING } from '../theme';
+
+import { describeValidity, getClubName } from './describeLicence';
+import { LicenceStateChip } from './LicenceStateChip';
 
 const FILTERS: LicenceFilter[] = ['all', 'current', 'ended'];
 const RENEWAL_HINTS = {

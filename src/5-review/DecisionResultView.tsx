@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DueChip } from './DueChip';
 import { RequestCard } from '../2-applications/RequestCard';
 import { type Decision, type DecisionResult, useReviewQuery } from '../api/review';
 import type { Action } from '../components/ActionBar';
@@ -14,6 +13,8 @@ import { localize } from '../i18n';
 import { isolateLeftToRight, isolateText } from '../i18n/text';
 import type { AppNavigation } from '../navigation/routes';
 import type { Tone } from '../theme';
+
+import { DueChip } from './DueChip';
 
 const EMBLEMS: Record<Decision, { icon: IconName; tone: Tone }> = {
   approve: { icon: 'checkmark', tone: 'success' },

@@ -2,11 +2,6 @@ import { t } from 'i18next';
 import { type ReactElement, useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 
-import { convertToFlagRequest, type UnsentFlag, useUnsentFlags } from './flags';
-import { useIsAssignee } from './reviewState';
-import { createCommentField, getComment, useFormatComment } from './templates/comments';
-import { TemplatePicker } from './templates/TemplatePicker';
-import { useAssignActions } from './useAssignActions';
 import { hasErrorCode } from '../api/ApiError';
 import { type Decision, type DecisionResult, useDecisionMutation } from '../api/review';
 import type { FormValues, Review } from '../api/types';
@@ -19,6 +14,12 @@ import { Hint, Notice, RequestError } from '../components/Notice';
 import { Sheet } from '../components/Sheet';
 import { Text } from '../components/Text';
 import { isolateText } from '../i18n/text';
+
+import { convertToFlagRequest, type UnsentFlag, useUnsentFlags } from './flags';
+import { useIsAssignee } from './reviewState';
+import { createCommentField, getComment, useFormatComment } from './templates/comments';
+import { TemplatePicker } from './templates/TemplatePicker';
+import { useAssignActions } from './useAssignActions';
 
 interface DecisionSheetProps {
   review: Review;

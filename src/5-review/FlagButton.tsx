@@ -2,6 +2,14 @@ import { type ReactElement, useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { FormValues, Review } from '../api/types';
+import type { Action } from '../components/ActionBar';
+import { IconButton } from '../components/Button';
+import type { FormField } from '../components/form/formField';
+import { FormFields } from '../components/form/FormFields';
+import { useConfiguredForm } from '../components/form/useConfiguredForm';
+import { Sheet } from '../components/Sheet';
+
 import { findFlag, type ReviewItem, setUnsentFlag, useUnsentFlags } from './flags';
 import { useIsAssignee } from './reviewState';
 import {
@@ -12,13 +20,6 @@ import {
   hasComment,
 } from './templates/comments';
 import { TemplatePicker } from './templates/TemplatePicker';
-import type { FormValues, Review } from '../api/types';
-import type { Action } from '../components/ActionBar';
-import { IconButton } from '../components/Button';
-import type { FormField } from '../components/form/formField';
-import { FormFields } from '../components/form/FormFields';
-import { useConfiguredForm } from '../components/form/useConfiguredForm';
-import { Sheet } from '../components/Sheet';
 
 /** Only the assignee has the button. An open sheet outlasts a reassignment, so that its text is not lost. */
 export function FlagButton({ review, item }: { review: Review; item: ReviewItem }): ReactElement {

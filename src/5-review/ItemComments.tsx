@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { findFlag, type ReviewItem, useUnsentFlags } from './flags';
-import { useFormatComment } from './templates/comments';
 import type { Review } from '../api/types';
 import { Hint } from '../components/Notice';
 import { isolateText } from '../i18n/text';
 import { SPACING } from '../theme';
+
+import { findFlag, type ReviewItem, useUnsentFlags } from './flags';
+import { useFormatComment } from './templates/comments';
 
 /** What the previous return asked about `item`, and its current flag. */
 export function ItemComments({ review, item }: { review: Review; item: ReviewItem }): ReactElement | null {

@@ -2,7 +2,6 @@ import upperFirst from 'lodash/upperFirst';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DueChip } from './DueChip';
 import { RequestCard } from '../2-applications/RequestCard';
 import type { QueueItem } from '../api/review';
 import { Chip, StatusChip } from '../components/Chip';
@@ -10,6 +9,8 @@ import { localize } from '../i18n';
 import { formatTimestamp } from '../i18n/dates';
 import { isolateText } from '../i18n/text';
 import { useSignedInUser } from '../store/hooks';
+
+import { DueChip } from './DueChip';
 
 export function QueueCard({ item, onPress }: { item: QueueItem; onPress(): void }): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueueCard } from './QueueCard';
-import { QueueCountTiles } from './QueueCountTiles';
-import { useDebouncedValue } from './useDebouncedValue';
 import { type QueueFilter, useQueueCountsQuery, useQueueQuery } from '../api/review';
 import { IconButton } from '../components/Button';
 import { FilterTabs } from '../components/FilterTabs';
@@ -13,6 +10,10 @@ import { SearchField } from '../components/SearchField';
 import type { StateViewProps } from '../components/StateView';
 import { normalizeText } from '../i18n/text';
 import type { ScreenProps } from '../navigation/routes';
+
+import { QueueCard } from './QueueCard';
+import { QueueCountTiles } from './QueueCountTiles';
+import { useDebouncedValue } from './useDebouncedValue';
 
 const FILTERS: QueueFilter[] = ['all', 'unassigned', 'mine', 'decided'];
 const SEARCH_DELAY_MS = 300;

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { TemplateSheet } from './templates/TemplateSheet';
 import { type ReplyTemplate, useDeleteReplyTemplateMutation, useReplyTemplatesQuery } from '../api/review';
 import { IconButton } from '../components/Button';
 import { Card } from '../components/Card';
@@ -15,6 +14,8 @@ import { Touchable } from '../components/Touchable';
 import { getLanguage, localize } from '../i18n';
 import { isolateText } from '../i18n/text';
 import { SPACING } from '../theme';
+
+import { TemplateSheet } from './templates/TemplateSheet';
 
 type OpenSheet = { kind: 'edit'; template?: ReplyTemplate } | { kind: 'delete'; template: ReplyTemplate };
 

@@ -2,9 +2,6 @@ import upperFirst from 'lodash/upperFirst';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DueChip } from './DueChip';
-import { ReviewAnswerList, ReviewDocumentList } from './ReviewItemLists';
-import { ReviewNotices } from './ReviewNotices';
 import { Timeline } from '../2-applications/Timeline';
 import type { Review } from '../api/types';
 import { CardList } from '../components/Card';
@@ -16,6 +13,10 @@ import { localize } from '../i18n';
 import { formatTimestamp } from '../i18n/dates';
 import { formatMobile } from '../i18n/numbers';
 import { isolateText } from '../i18n/text';
+
+import { DueChip } from './DueChip';
+import { ReviewAnswerList, ReviewDocumentList } from './ReviewItemLists';
+import { ReviewNotices } from './ReviewNotices';
 
 export function ReviewContent({ review }: { review: Review }): ReactElement {
   const { t } = useTranslation();

@@ -1,13 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DecisionResultView, type DecisionResultViewProps } from './DecisionResultView';
-import { DecisionSheet } from './DecisionSheet';
-import { clearUnsentFlags, useUnsentFlags } from './flags';
-import { ReviewContent } from './ReviewContent';
-import { useIsAssignee } from './reviewState';
-import { hasComment } from './templates/comments';
-import { useAssignActions } from './useAssignActions';
 import { type Decision, useOpenReviewMutation, useReviewQuery } from '../api/review';
 import type { FormValues, Review } from '../api/types';
 import type { Action } from '../components/ActionBar';
@@ -17,6 +10,14 @@ import { Screen } from '../components/Screen';
 import { showErrorToast } from '../components/toast';
 import { isolateLeftToRight } from '../i18n/text';
 import type { ScreenProps } from '../navigation/routes';
+
+import { DecisionResultView, type DecisionResultViewProps } from './DecisionResultView';
+import { DecisionSheet } from './DecisionSheet';
+import { clearUnsentFlags, useUnsentFlags } from './flags';
+import { ReviewContent } from './ReviewContent';
+import { useIsAssignee } from './reviewState';
+import { hasComment } from './templates/comments';
+import { useAssignActions } from './useAssignActions';
 
 const DECISION_VARIANTS = [
   ['reject', 'destructive'],

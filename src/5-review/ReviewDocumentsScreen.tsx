@@ -2,10 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FlagButton } from './FlagButton';
-import { createReviewItem, type ReviewItem } from './flags';
-import { ItemComments } from './ItemComments';
-import { findDocumentChange } from './reviewState';
 import { convertToRemoteFile } from '../2-applications/documents';
 import { useLocalFileQuery } from '../api/files';
 import { useReviewQuery } from '../api/review';
@@ -19,6 +15,11 @@ import { Text } from '../components/Text';
 import { useAnnouncement } from '../components/useAnnouncement';
 import type { ScreenProps } from '../navigation/routes';
 import { SPACING, useColors } from '../theme';
+
+import { FlagButton } from './FlagButton';
+import { createReviewItem, type ReviewItem } from './flags';
+import { ItemComments } from './ItemComments';
+import { findDocumentChange } from './reviewState';
 
 type Version = 'current' | 'previous';
 

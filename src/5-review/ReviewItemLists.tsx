@@ -3,10 +3,6 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FlagButton } from './FlagButton';
-import { createReviewItem, type ReviewItem } from './flags';
-import { ItemComments } from './ItemComments';
-import { findDocumentChange, useIsAssignee } from './reviewState';
 import { formatAnswer } from '../2-applications/answers';
 import { convertToRemoteFile, describeFile, getFileIcon } from '../2-applications/documents';
 import type { DocDef, FieldDef, Review } from '../api/types';
@@ -18,6 +14,11 @@ import { Text } from '../components/Text';
 import { isolateText } from '../i18n/text';
 import type { AppNavigation } from '../navigation/routes';
 import { SPACING } from '../theme';
+
+import { FlagButton } from './FlagButton';
+import { createReviewItem, type ReviewItem } from './flags';
+import { ItemComments } from './ItemComments';
+import { findDocumentChange, useIsAssignee } from './reviewState';
 
 export function ReviewAnswerList({ review }: { review: Review }): ReactElement {
   return (

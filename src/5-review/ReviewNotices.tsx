@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsAssignee } from './reviewState';
 import type { Review } from '../api/types';
 import { STATUS_TONES } from '../components/Chip';
 import { Notice } from '../components/Notice';
 import { formatDate } from '../i18n/dates';
 import { isolateLeftToRight, isolateText } from '../i18n/text';
+
+import { useIsAssignee } from './reviewState';
 
 /** What the reviewer must know before reading the answers. */
 export function ReviewNotices({ review }: { review: Review }): ReactElement {

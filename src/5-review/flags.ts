@@ -1,9 +1,10 @@
 import { useSyncExternalStore } from 'react';
 
-import type { Comment } from './templates/comments';
 import type { DocDef, FieldDef, Schemas } from '../api/types';
 import { ObservableMap } from '../drafts/ObservableMap';
 import { localize } from '../i18n';
+
+import type { Comment } from './templates/comments';
 
 /** A field or a document slot of the application. */
 export interface ReviewItem {

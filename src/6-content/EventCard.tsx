@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatSchedule } from './schedule';
 import type { EventItem } from '../api/content';
 import { Card } from '../components/Card';
 import { Hint } from '../components/Notice';
@@ -9,7 +8,9 @@ import { Text } from '../components/Text';
 import { localize } from '../i18n';
 import { convertToQatarTime, formatUtcFields } from '../i18n/dates';
 import { RADIUS, SPACING, useColors } from '../theme';
+
 import { EventStatusChip } from './EventStatusChip';
+import { formatSchedule } from './schedule';
 
 export function EventCard({ event, onPress }: { event: EventItem; onPress(): void }): ReactElement {
   const colors = useColors();

@@ -2,10 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EventArticle } from './articles';
-import { omitDeletedItem } from './omitDeletedItem';
-import { formatSchedule, getEventStatus } from './schedule';
-import { ShareButton } from './ShareButton';
 import { type EventItem, useEventQuery } from '../api/content';
 import { QueryView } from '../components/QueryView';
 import { Screen } from '../components/Screen';
@@ -15,6 +11,11 @@ import { showErrorToast, showToast } from '../components/toast';
 import { localize } from '../i18n';
 import type { ScreenProps } from '../navigation/routes';
 import { useAdapters } from '../platform/AdaptersContext';
+
+import { EventArticle } from './articles';
+import { omitDeletedItem } from './omitDeletedItem';
+import { formatSchedule, getEventStatus } from './schedule';
+import { ShareButton } from './ShareButton';
 
 export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactElement {
   const { t } = useTranslation();

@@ -1,14 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getNoEventsState } from './emptyStates';
-import { EventCard } from './EventCard';
-import { formatMonth } from './schedule';
 import { type EventFilter, useEventMonthsQuery, useEventsQuery } from '../api/content';
 import { FilterTabs } from '../components/FilterTabs';
 import { List } from '../components/List';
 import { Screen } from '../components/Screen';
 import type { ScreenProps } from '../navigation/routes';
+
+import { getNoEventsState } from './emptyStates';
+import { EventCard } from './EventCard';
+import { formatMonth } from './schedule';
 
 export function EventListScreen({ navigation }: ScreenProps<'EventList'>): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getEventStatus, type Schedule } from './schedule';
 import { Chip, ChipRow } from '../components/Chip';
+
+import { getEventStatus, type Schedule } from './schedule';
 
 /** Renders nothing for an event that has not started. */
 export function EventStatusChip({ event }: { event: Schedule }): ReactElement | null {

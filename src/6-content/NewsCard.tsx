@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { ContentImage } from './ContentImage';
 import type { NewsItem } from '../api/content';
 import { Card } from '../components/Card';
 import { Text } from '../components/Text';
 import { localize } from '../i18n';
 import { formatDate, getCalendarDate } from '../i18n/dates';
 import { RADIUS, SPACING } from '../theme';
+
+import { ContentImage } from './ContentImage';
 
 interface NewsCardProps {
   item: NewsItem;

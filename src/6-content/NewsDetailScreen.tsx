@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NewsArticle } from './articles';
-import { omitDeletedItem } from './omitDeletedItem';
-import { ShareButton } from './ShareButton';
 import { useNewsItemQuery } from '../api/content';
 import { QueryView } from '../components/QueryView';
 import { Screen } from '../components/Screen';
 import { localize } from '../i18n';
 import type { ScreenProps } from '../navigation/routes';
+
+import { NewsArticle } from './articles';
+import { omitDeletedItem } from './omitDeletedItem';
+import { ShareButton } from './ShareButton';
 
 export function NewsDetailScreen({ route }: ScreenProps<'NewsDetail'>): ReactElement {
   const { t } = useTranslation();

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getNoNewsState } from './emptyStates';
-import { NewsCard } from './NewsCard';
 import { useNewsQuery } from '../api/content';
 import { List } from '../components/List';
 import { Screen } from '../components/Screen';
 import type { ScreenProps } from '../navigation/routes';
+
+import { getNoNewsState } from './emptyStates';
+import { NewsCard } from './NewsCard';
 
 export function NewsListScreen({ navigation }: ScreenProps<'NewsList'>): ReactElement {
   const { t } = useTranslation();

@@ -2,9 +2,6 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ContentImage } from './ContentImage';
-import { EventStatusChip } from './EventStatusChip';
-import { formatEventTime } from './schedule';
 import type { EventItem, NewsItem } from '../api/content';
 import type { Language, Schemas } from '../api/types';
 import { CardList } from '../components/Card';
@@ -15,6 +12,10 @@ import { getLanguage } from '../i18n';
 import { formatDate, getCalendarDate } from '../i18n/dates';
 import { getDirection } from '../i18n/languages';
 import { RADIUS, SPACING } from '../theme';
+
+import { ContentImage } from './ContentImage';
+import { EventStatusChip } from './EventStatusChip';
+import { formatEventTime } from './schedule';
 
 const LANGUAGE_SUFFIXES = { ar: 'Ar', en: 'En' } as const;
 

@@ -1,9 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { getNotificationLink } from './pushData';
-import { usePushPermissionQuery } from './pushPermission';
-import { useLiveUpdates } from './useLiveUpdates';
-import { useOpenDeepLink } from './useOpenDeepLink';
 import { useMarkReadMutation, useRegisterDeviceMutation } from '../api/notifications';
 import { useInvalidateUserQueries } from '../api/queries';
 import { useIsOnline } from '../api/useIsOnline';
@@ -11,6 +7,11 @@ import type { PushData } from '../platform/adapters';
 import { useAdapters } from '../platform/AdaptersContext';
 import { parseDeepLink } from '../platform/deepLinks';
 import { useUser } from '../store/hooks';
+
+import { getNotificationLink } from './pushData';
+import { usePushPermissionQuery } from './pushPermission';
+import { useLiveUpdates } from './useLiveUpdates';
+import { useOpenDeepLink } from './useOpenDeepLink';
 
 /** Runs live updates, push and deep links. It needs a mounted navigator. */
 export function BackgroundServices(): null {

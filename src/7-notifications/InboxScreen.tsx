@@ -3,8 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getNotificationLink, getPushData } from './pushData';
-import { useOpenDeepLink } from './useOpenDeepLink';
 import {
   type InboxEntry,
   useMarkAllReadMutation,
@@ -24,6 +22,9 @@ import { localize } from '../i18n';
 import { formatTimestamp } from '../i18n/dates';
 import { preventNumberBreaks } from '../i18n/text';
 import { PILL_RADIUS, SPACING, type Tone, useColors } from '../theme';
+
+import { getNotificationLink, getPushData } from './pushData';
+import { useOpenDeepLink } from './useOpenDeepLink';
 
 const KIND_ICONS: Record<InboxEntry['kind'], { name: IconName; tone: Tone }> = {
   submitted: { name: 'paper-plane-outline', tone: 'info' },

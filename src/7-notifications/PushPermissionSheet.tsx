@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePushPermissionQuery, useRequestPushPermissionMutation } from './pushPermission';
 import { CardList } from '../components/Card';
 import { Hint } from '../components/Notice';
 import { Row } from '../components/Row';
@@ -9,6 +8,8 @@ import { Sheet } from '../components/Sheet';
 import { Text } from '../components/Text';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { updateSettings } from '../store/settings';
+
+import { usePushPermissionQuery, useRequestPushPermissionMutation } from './pushPermission';
 
 /** Gives the reason before the system's permission dialog, once per installation. */
 export function PushPermissionSheet(): ReactElement | null {

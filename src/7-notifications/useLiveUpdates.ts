@@ -1,7 +1,6 @@
 import throttle from 'lodash/throttle';
 import { useEffect } from 'react';
 
-import { getPushData } from './pushData';
 import { useApiClient } from '../api/ApiClient';
 import { LiveConnection } from '../api/LiveConnection';
 import { useInvalidateUserQueries } from '../api/queries';
@@ -10,6 +9,8 @@ import { useIsOnline } from '../api/useIsOnline';
 import { localize } from '../i18n';
 import { useAdapters } from '../platform/AdaptersContext';
 import { useUser } from '../store/hooks';
+
+import { getPushData } from './pushData';
 
 // One transition sends several messages, which share one refetch.
 const REFETCH_DELAY_MS = 150;

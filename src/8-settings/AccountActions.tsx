@@ -2,10 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DeleteAccountSheet } from './DeleteAccountSheet';
-import { SignOutSheet } from './SignOutSheet';
 import { Button, LinkButton } from '../components/Button';
 import { SPACING } from '../theme';
+
+import { DeleteAccountSheet } from './DeleteAccountSheet';
+import { SignOutSheet } from './SignOutSheet';
 
 export function AccountActions({ userId }: { userId: string }): ReactElement {
   const { t } = useTranslation();

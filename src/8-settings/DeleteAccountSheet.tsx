@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDeleteAccountMutation } from './sessionMutations';
 import { CardList } from '../components/Card';
 import { RequestError } from '../components/Notice';
 import { Row } from '../components/Row';
 import { Sheet } from '../components/Sheet';
 import { Text } from '../components/Text';
+
+import { useDeleteAccountMutation } from './sessionMutations';
 
 const CONSEQUENCES = [
   { key: 'erased', icon: 'trash-outline', tone: 'error' },

@@ -3,8 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AccountActions } from './AccountActions';
-import { NotificationSettings } from './NotificationSettings';
 import { version } from '../../package.json';
 import { useChangeLanguage } from '../0-account/useChangeLanguage';
 import type { User } from '../api/types';
@@ -20,6 +18,9 @@ import type { AppNavigation, ScreenProps } from '../navigation/routes';
 import { useAppDispatch, useAppSelector, useUser } from '../store/hooks';
 import { type ThemePreference, updateSettings } from '../store/settings';
 import { SPACING } from '../theme';
+
+import { AccountActions } from './AccountActions';
+import { NotificationSettings } from './NotificationSettings';
 
 const THEMES: ThemePreference[] = ['dark', 'light', 'system'];
 

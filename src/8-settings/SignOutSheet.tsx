@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSignOutMutation } from './sessionMutations';
 import { ConfirmSheet } from '../components/ConfirmSheet';
 import { hasUnsentChanges } from '../drafts/draft';
 import { useOptionalDraftServices } from '../drafts/DraftsProvider';
+
+import { useSignOutMutation } from './sessionMutations';
 
 export function SignOutSheet({ userId, onClose }: { userId: string; onClose(): void }): ReactElement {
   const { t } = useTranslation();

@@ -19,6 +19,7 @@ import { isolateText } from '../i18n/text';
 import type { ScreenProps } from '../navigation/routes';
 import { useUser } from '../store/hooks';
 import { SPACING } from '../theme';
+
 import { DepartmentTiles } from './DepartmentTiles';
 import { LatestContent } from './LatestContent';
 import { NextTaskCard } from './NextTaskCard';

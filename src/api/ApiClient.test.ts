@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 
 import { createFakeAdapters } from '../../dev/testing/fakeAdapters';
 import { createErrorReply, FakeApi } from '../../dev/testing/FakeApi';
+
 import { ApiClient } from './ApiClient';
 
 let fakeApi, client, onSessionExpired, unsubscribe;

@@ -1,13 +1,14 @@
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 import debounce from 'lodash/debounce';
 
+import type { Adapters, LocalFile } from '../platform/adapters';
+import { createRequiredContext } from '../platform/createRequiredContext';
+
 import { ApiError } from './ApiError';
 import { ConnectionMonitor } from './ConnectionMonitor';
 import { createHttpClient, REQUEST_TIMEOUT_MS } from './httpClient';
 import type { paths } from './schema';
 import { TokenManager } from './TokenManager';
-import type { Adapters, LocalFile } from '../platform/adapters';
-import { createRequiredContext } from '../platform/createRequiredContext';
 
 type Method = 'get' | 'post' | 'put' | 'delete';
 

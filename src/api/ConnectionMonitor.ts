@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 
 import type { Connectivity } from '../platform/adapters';
+
 import { isUnreachableError } from './ApiError';
 
 const PROBE_PATH = '/health/live';

@@ -1,9 +1,10 @@
 import noop from 'lodash/noop';
 
+import type { Adapters } from '../platform/adapters';
+
 import { ApiError } from './ApiError';
 import type { TokenManager } from './TokenManager';
 import type { Schemas } from './types';
-import type { Adapters } from '../platform/adapters';
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 const MIN_RECONNECT_DELAY_MS = 1000;

@@ -1,8 +1,9 @@
 import type { AxiosInstance } from 'axios';
 
+import type { TokenStorage } from '../platform/adapters';
+
 import { ApiError } from './ApiError';
 import type { TokenPair } from './types';
-import type { TokenStorage } from '../platform/adapters';
 
 /** Holds the session's tokens, and shares one refresh among concurrent requests. */
 export class TokenManager {

@@ -1,12 +1,13 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useApiClient } from './ApiClient';
-import { getUserQueryKey, type Mutation, useUserQuery } from './queries';
-import type { ProviderName, Schemas, User } from './types';
 import { useAdapters } from '../platform/AdaptersContext';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { setUser, updateUser } from '../store/session';
+
+import { useApiClient } from './ApiClient';
+import { getUserQueryKey, type Mutation, useUserQuery } from './queries';
+import type { ProviderName, Schemas, User } from './types';
 
 const ACCOUNT_KEY = 'account';
 

@@ -1,13 +1,14 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
+import { BYTES_PER_MB } from '../i18n/numbers';
+import type { FileSource } from '../platform/adapters';
+import { useAdapters } from '../platform/AdaptersContext';
+
 import { type ApiClient, useApiClient } from './ApiClient';
 import { ApiError } from './ApiError';
 import { CONTENT_KEY, type ContentItem, type ContentKind } from './content';
 import type { Mutation } from './queries';
 import type { Schemas } from './types';
-import { BYTES_PER_MB } from '../i18n/numbers';
-import type { FileSource } from '../platform/adapters';
-import { useAdapters } from '../platform/AdaptersContext';
 
 const IMAGE_MIME_TYPES = ['image/jpeg', 'image/png'];
 const MAX_IMAGE_BYTES = 10 * BYTES_PER_MB;

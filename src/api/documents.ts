@@ -1,11 +1,12 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import unionBy from 'lodash/unionBy';
 
+import { useSignedInUser } from '../store/hooks';
+
 import { useApiClient } from './ApiClient';
 import { getApplicationKey } from './applications';
 import { getUserQueryKey, type Mutation, useUserMutation, useUserQuery } from './queries';
 import type { Application, ApplicationDocument } from './types';
-import { useSignedInUser } from '../store/hooks';
 
 /** The user's documents of other applications that fit the service's slots, newest first. */
 export function useReusableDocumentsQuery(

@@ -1,10 +1,11 @@
 import { useQuery, useQueryClient, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 
-import { useApiClient } from './ApiClient';
-import { getUserQueryKey } from './queries';
 import { useAdapters } from '../platform/AdaptersContext';
 import { getDownloadDirectory } from '../platform/userDirectory';
 import { useSignedInUser } from '../store/hooks';
+
+import { useApiClient } from './ApiClient';
+import { getUserQueryKey } from './queries';
 
 /** A file whose content never changes at its `url`. */
 export interface RemoteFile {

@@ -2,6 +2,8 @@ import { type QueryKey, useQueryClient, type UseQueryResult } from '@tanstack/re
 import isMatch from 'lodash/isMatch';
 import { v4 as createUuid } from 'uuid';
 
+import { useSignedInUser } from '../store/hooks';
+
 import { type ApiClient, useApiClient } from './ApiClient';
 import { getApplicationKey } from './applications';
 import { type RemoteFile, useFetchLocalFile } from './files';
@@ -15,7 +17,6 @@ import {
   useUserQuery,
 } from './queries';
 import type { Application, Licence, Schemas } from './types';
-import { useSignedInUser } from '../store/hooks';
 
 export type LicenceItem = Schemas['LicenceItem'];
 export type LicenceFilter = Schemas['LicenceFilter'];

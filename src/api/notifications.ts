@@ -1,9 +1,10 @@
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 
+import { useAdapters } from '../platform/AdaptersContext';
+
 import { useApiClient } from './ApiClient';
 import { type Mutation, type PagedQuery, useUserMutation, useUserPagedQuery, useUserQuery } from './queries';
 import type { Schemas } from './types';
-import { useAdapters } from '../platform/AdaptersContext';
 
 const PREFERENCES_KEY = ['notificationPreferences'];
 

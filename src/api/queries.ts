@@ -12,8 +12,9 @@ import {
 import uniqBy from 'lodash/uniqBy';
 import { useCallback } from 'react';
 
-import type { Page } from './types';
 import { useUser } from '../store/hooks';
+
+import type { Page } from './types';
 
 export type QueryOptions<Data> = Omit<UseQueryOptions<Data>, 'queryKey' | 'queryFn'> & { enabled?: boolean };
 type PagedQueryOptions = Pick<QueryOptions<unknown>, 'gcTime' | 'meta'> & { enabled?: boolean };

@@ -3,8 +3,9 @@ import { focusManager, QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { AppState } from 'react-native';
 
-import { isTransientError } from './ApiError';
 import type { Adapters } from '../platform/adapters';
+
+import { isTransientError } from './ApiError';
 
 /** A stored cache with another version is discarded. Increment it when a response changes shape. */
 const CACHE_FORMAT_VERSION = 1;

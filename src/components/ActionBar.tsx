@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useIsOnline } from '../api/useIsOnline';
 import { SPACING } from '../theme';
+
 import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
 

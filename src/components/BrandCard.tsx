@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { RADIUS, SPACING, useColors } from '../theme';
+
 import { StarPattern } from './Logo';
 
 const PATTERN_SIZE = 240;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { type ColorName, CONTROL_HEIGHT, RADIUS, SPACING, useColors } from '../theme';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

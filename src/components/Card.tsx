@@ -9,6 +9,7 @@ import {
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { RADIUS, SPACING, useColors } from '../theme';
+
 import { Touchable } from './Touchable';
 
 interface CardProps extends ViewProps {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ApplicationStatus } from '../api/types';
 import { PILL_RADIUS, SPACING, type Tone, TONES, useColors } from '../theme';
+
 import { Text } from './Text';
 
 export const STATUS_TONES: Record<ApplicationStatus, Tone> = {

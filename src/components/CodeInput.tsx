@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { isRightToLeft } from '../i18n';
 import { RADIUS, SPACING, useColors } from '../theme';
+
 import { Text } from './Text';
 import { TextInput } from './TextInput';
 

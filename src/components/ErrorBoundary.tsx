@@ -3,6 +3,7 @@ import { Component, type PropsWithChildren, type ReactElement, type ReactNode } 
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACING, useColors } from '../theme';
+
 import { StateView } from './StateView';
 
 /** Replaces a tree that failed to render. Recovery mounts it anew, at the first screen. */

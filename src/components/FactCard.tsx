@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../theme';
+
 import { Card } from './Card';
 import { Text } from './Text';
 

@@ -4,6 +4,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { type RemoteFile, useLocalFileQuery } from '../api/files';
 import { useAdapters } from '../platform/AdaptersContext';
 import { SPACING } from '../theme';
+
 import { ErrorView, QueryPlaceholder } from './QueryView';
 import { ZoomView } from './ZoomView';
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING, useColors } from '../theme';
+
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { AppNavigation } from '../navigation/routes';
 import { SPACING } from '../theme';
+
 import { IconButton } from './Button';
 import { Text } from './Text';
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { SPACING } from '../theme';
+
 import { LinkButton } from './Button';
 import { QueryPlaceholder, type QueryState } from './QueryView';
 import { Skeleton, type SkeletonShape } from './Skeleton';

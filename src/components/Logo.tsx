@@ -8,7 +8,7 @@ const CENTER = 24;
 const LOGO_SIDE = 30;
 
 /** Two equal squares around the center of a 48-unit box, one turned 45 degrees. */
-export function StarShape({ side }: { side: number }): ReactElement {
+function StarShape({ side }: { side: number }): ReactElement {
   const square = { x: CENTER - side / 2, y: CENTER - side / 2, width: side, height: side };
   return (
     <>

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getLanguage } from '../i18n';
 import { describeError } from '../i18n/errors';
 import { type ColorName, RADIUS, SPACING, type Tone, TONES, TYPOGRAPHY, useColors } from '../theme';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../api/useIsOnline';
 import { formatTimestamp } from '../i18n/dates';
 import { SPACING, useColors } from '../theme';
+
 import { Hint } from './Notice';
 import { useAnnouncement } from './useAnnouncement';
 

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ApiError, isUnreachableError } from '../api/ApiError';
+import { describeError } from '../i18n/errors';
+
 import { Skeleton, type SkeletonShape } from './Skeleton';
 import { StateView } from './StateView';
 import { useAnnouncement } from './useAnnouncement';
-import { ApiError, isUnreachableError } from '../api/ApiError';
-import { describeError } from '../i18n/errors';
 
 /** The part of a query result that views read. */
 export interface QueryState<Data = unknown> {

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING, type Tone } from '../theme';
+
 import { Icon, type IconName, IconTile } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

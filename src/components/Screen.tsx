@@ -5,6 +5,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING, useColors } from '../theme';
+
 import { type Action, ActionBar } from './ActionBar';
 import { Header, type HeaderProps } from './Header';
 import { OfflineBanner } from './OfflineBanner';

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { SPACING } from '../theme';
+
 import { useRefreshControl } from './useRefreshControl';
 
 /** Scrolls the enclosing `ScrollArea` to a view. Null outside one. */

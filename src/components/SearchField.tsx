@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PILL_RADIUS, SPACING, useColors } from '../theme';
+
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { TextInput } from './TextInput';

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../theme';
+
 import { LinkButton } from './Button';
 import { Text } from './Text';
 

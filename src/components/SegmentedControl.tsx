@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Language } from '../api/types';
 import { RADIUS, SPACING, useColors } from '../theme';
+
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

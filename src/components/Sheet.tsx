@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MOTION_DURATION_MS, RADIUS, SPACING, useColors } from '../theme';
+
 import { type Action, ActionBar } from './ActionBar';
 import { IconButton } from './Button';
 import { ScrollToViewContext } from './ScrollArea';

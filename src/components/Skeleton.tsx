@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING, useColors } from '../theme';
+
 import { Card } from './Card';
 import { FilledStar } from './Logo';
 

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING, type Tone, TONES } from '../theme';
+
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { FilledStar } from './Logo';

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PILL_RADIUS, SPACING, useColors } from '../theme';
+
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

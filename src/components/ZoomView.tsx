@@ -14,8 +14,9 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { INITIAL_TRANSFORM, scaleTransform, translateTransform } from './zoom';
 import { MOTION_DURATION_MS } from '../theme';
+
+import { INITIAL_TRANSFORM, scaleTransform, translateTransform } from './zoom';
 
 const DOUBLE_TAP_SCALE = 2.5;
 const MAX_TAP_DISTANCE = 20;

@@ -5,6 +5,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { describeError } from '../i18n/errors';
 import { RADIUS, SPACING, TONES, useColors } from '../theme';
+
 import { Icon } from './Icon';
 import { Text } from './Text';
 

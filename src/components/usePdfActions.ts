@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import type { Action } from './ActionBar';
-import { showErrorToast } from './toast';
 import { type RemoteFile, useFetchLocalFile } from '../api/files';
 import { useAdapters } from '../platform/AdaptersContext';
+
+import type { Action } from './ActionBar';
+import { showErrorToast } from './toast';
 
 /** Share and Print for a PDF, which is downloaded first if the device does not have it. */
 export function usePdfActions(file: RemoteFile | undefined): Action[] {

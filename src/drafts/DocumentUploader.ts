@@ -1,13 +1,14 @@
 import { v4 as createUuid } from 'uuid';
 
-import type { Attachment } from './draft';
-import type { DraftStore } from './DraftStore';
-import type { DraftSynchronizer } from './DraftSynchronizer';
-import { ObservableMap, omitKey } from './ObservableMap';
 import type { ApiClient } from '../api/ApiClient';
 import { ApiError } from '../api/ApiError';
 import type { ApplicationDocument } from '../api/types';
 import type { FileStorage, PickedFile } from '../platform/adapters';
+
+import type { Attachment } from './draft';
+import type { DraftStore } from './DraftStore';
+import type { DraftSynchronizer } from './DraftSynchronizer';
+import { ObservableMap, omitKey } from './ObservableMap';
 
 export interface Slot {
   draftId: string;

@@ -1,8 +1,9 @@
+import type { FileStorage } from '../platform/adapters';
+import { getUserDirectory } from '../platform/userDirectory';
+
 import { type Draft, parseDraft } from './draft';
 import { ObservableMap } from './ObservableMap';
 import { SerialQueue } from './SerialQueue';
-import type { FileStorage } from '../platform/adapters';
-import { getUserDirectory } from '../platform/userDirectory';
 
 const DRAFT_FILE_NAME = 'draft.json';
 

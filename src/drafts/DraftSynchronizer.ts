@@ -1,13 +1,14 @@
 import isEqual from 'lodash/isEqual';
 import noop from 'lodash/noop';
 
+import type { ApiClient } from '../api/ApiClient';
+import { ApiError, hasErrorCode, isTransientError } from '../api/ApiError';
+import type { Application, FormValues } from '../api/types';
+
 import type { Draft } from './draft';
 import type { DraftStore } from './DraftStore';
 import { ObservableMap } from './ObservableMap';
 import { SerialQueue } from './SerialQueue';
-import type { ApiClient } from '../api/ApiClient';
-import { ApiError, hasErrorCode, isTransientError } from '../api/ApiError';
-import type { Application, FormValues } from '../api/types';
 
 /** Sends drafts' values to the server, one request at a time per draft. */
 export class DraftSynchronizer {

@@ -1,11 +1,12 @@
 import { focusManager, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { createContext, type PropsWithChildren, type ReactElement, useContext, useEffect } from 'react';
 
-import { createDraftServices, type DraftServices, sendUnsentChanges } from './draftServices';
 import { useApiClient } from '../api/ApiClient';
 import { useIsOnline } from '../api/useIsOnline';
 import { useAdapters } from '../platform/AdaptersContext';
 import { useUser } from '../store/hooks';
+
+import { createDraftServices, type DraftServices, sendUnsentChanges } from './draftServices';
 
 const DraftServicesContext = createContext<DraftServices | null>(null);
 

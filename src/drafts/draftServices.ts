@@ -1,13 +1,14 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { DocumentUploader } from './DocumentUploader';
-import { DraftStore } from './DraftStore';
-import { DraftSynchronizer } from './DraftSynchronizer';
 import type { ApiClient } from '../api/ApiClient';
 import { APPLICATION_LISTS_KEY, getApplicationKey } from '../api/applications';
 import { getUserQueryKey } from '../api/queries';
 import type { Application } from '../api/types';
 import type { FileStorage } from '../platform/adapters';
+
+import { DocumentUploader } from './DocumentUploader';
+import { DraftStore } from './DraftStore';
+import { DraftSynchronizer } from './DraftSynchronizer';
 
 export interface DraftServices {
   userId: string;

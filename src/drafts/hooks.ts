@@ -2,13 +2,14 @@ import { onlineManager, useMutation } from '@tanstack/react-query';
 import noop from 'lodash/noop';
 import { useSyncExternalStore } from 'react';
 
-import { getSlotId, type Slot, type Upload } from './DocumentUploader';
-import type { Draft } from './draft';
-import { useDraftServices } from './DraftsProvider';
 import { useApiClient } from '../api/ApiClient';
 import { getApplicationKey } from '../api/applications';
 import { type Mutation, useUserMutation } from '../api/queries';
 import type { Application } from '../api/types';
+
+import { getSlotId, type Slot, type Upload } from './DocumentUploader';
+import type { Draft } from './draft';
+import { useDraftServices } from './DraftsProvider';
 
 /** Re-renders only when the selected value changes, so that a keystroke does not render the whole form. */
 export function useDraftSelector<Value>(draftId: string, select: (draft?: Draft) => Value): Value {

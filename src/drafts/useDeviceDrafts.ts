@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 
+import { useCatalogueQuery } from '../api/catalogue';
+
 import { hasUnsentChanges } from './draft';
 import { useOptionalDraftServices } from './DraftsProvider';
-import { useCatalogueQuery } from '../api/catalogue';
 
 export interface DraftSummary {
   id: string;

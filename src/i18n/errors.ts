@@ -1,9 +1,10 @@
 import { t } from 'i18next';
 import mapValues from 'lodash/mapValues';
 
+import { ApiError, isTransientError } from '../api/ApiError';
+
 import { formatDate } from './dates';
 import { isolateLeftToRight } from './text';
-import { ApiError, isTransientError } from '../api/ApiError';
 
 const CALENDAR_DATE = /^[0-9]{4}-[0-9]{2}-[0-9]{2}$/;
 

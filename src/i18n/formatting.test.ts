@@ -1,8 +1,9 @@
 import '../../dev/testing/removeMissingGlobals';
 import { t } from 'i18next';
 
-import { initializeI18n } from '.';
 import { ApiError } from '../api/ApiError';
+
+import { initializeI18n } from '.';
 import { formatDate, formatTimestamp, getCalendarDate } from './dates';
 import { describeError } from './errors';
 import { formatAmount, formatDirhams, parseDirhams } from './numbers';

@@ -3,9 +3,10 @@ import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import type { Language } from '../api/types';
+
 import { ar } from './ar';
 import { en } from './en';
-import type { Language } from '../api/types';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

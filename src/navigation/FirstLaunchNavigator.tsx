@@ -1,10 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import type { FirstLaunchRoutes } from './routes';
 import { IntroductionScreen } from '../0-account/IntroductionScreen';
 import { LanguageChoiceScreen } from '../0-account/LanguageChoiceScreen';
 import type { FirstLaunchStep } from '../store/settings';
+
+import type { FirstLaunchRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<FirstLaunchRoutes>();
 

@@ -2,11 +2,12 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AppNavigation } from './routes';
 import { Screen } from '../components/Screen';
 import { StateView } from '../components/StateView';
 import { useOptionalDraftServices } from '../drafts/DraftsProvider';
 import { SignedInUserContext, useUser } from '../store/hooks';
+
+import type { AppNavigation } from './routes';
 
 const INVITATIONS = [
   { key: 'MyRequests', icon: 'documents-outline', screenTitle: 'common.tabs.MyRequests' },

@@ -2,10 +2,6 @@ import { DarkTheme, NavigationContainer, useNavigationContainerRef } from '@reac
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { FirstLaunchNavigator } from './FirstLaunchNavigator';
-import { renderForUser } from './RequireUser';
-import type { RootRoutes } from './routes';
-import { TabNavigator } from './TabNavigator';
 import { MobileCodeScreen } from '../0-account/MobileCodeScreen';
 import { ProfileScreen } from '../0-account/ProfileScreen';
 import { SignInScreen } from '../0-account/SignInScreen';
@@ -32,6 +28,11 @@ import { getLanguage } from '../i18n';
 import { getDirection } from '../i18n/languages';
 import { useAppSelector } from '../store/hooks';
 import { useColors } from '../theme';
+
+import { FirstLaunchNavigator } from './FirstLaunchNavigator';
+import { renderForUser } from './RequireUser';
+import type { RootRoutes } from './routes';
+import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 

@@ -7,6 +7,7 @@ import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { SPACING, useColors } from '../theme';
+
 import type { TabName } from './routes';
 
 const MAX_LABEL_SCALE = 1.3;

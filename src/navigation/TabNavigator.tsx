@@ -2,9 +2,6 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import { renderForUser } from './RequireUser';
-import type { TabName, TabRoutes, TabStackRoutes } from './routes';
-import { TabBar } from './TabBar';
 import { CatalogueScreen } from '../1-catalogue/CatalogueScreen';
 import { DepartmentScreen } from '../1-catalogue/DepartmentScreen';
 import { MyRequestsScreen } from '../2-applications/MyRequestsScreen';
@@ -20,6 +17,10 @@ import { SettingsScreen } from '../8-settings/SettingsScreen';
 import { HomeScreen } from '../9-home/HomeScreen';
 import type { User } from '../api/types';
 import { useUser } from '../store/hooks';
+
+import { renderForUser } from './RequireUser';
+import type { TabName, TabRoutes, TabStackRoutes } from './routes';
+import { TabBar } from './TabBar';
 
 const TABS_BY_ROLE: Record<User['role'], TabName[]> = {
   applicant: ['Home', 'Catalogue', 'MyRequests', 'MyLicences'],

@@ -1,8 +1,9 @@
 import { useDispatch, useSelector, useStore } from 'react-redux';
 
-import type { AppStore, RootState } from './store';
 import type { User } from '../api/types';
 import { createRequiredContext } from '../platform/createRequiredContext';
+
+import type { AppStore, RootState } from './store';
 
 export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>();
 export const useAppSelector = useSelector.withTypes<RootState>();

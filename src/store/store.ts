@@ -1,9 +1,10 @@
 import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
 
-import { sessionSlice, setUser } from './session';
-import { settingsSlice, type SettingsState, updateSettings } from './settings';
 import type { User } from '../api/types';
 import type { KeyValueStorage } from '../platform/adapters';
+
+import { sessionSlice, setUser } from './session';
+import { settingsSlice, type SettingsState, updateSettings } from './settings';
 
 const STORAGE_KEY = 'state';
 const STATE_FORMAT_VERSION = 1;

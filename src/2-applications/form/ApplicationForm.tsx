@@ -23,6 +23,7 @@ import { useSignedInUser } from '../../store/hooks';
 import { MembershipFields } from '../membership/MembershipFields';
 import { StatusNotice } from '../StatusNotice';
 import { WithdrawSheet } from '../WithdrawSheet';
+
 import { ConflictSheet } from './ConflictSheet';
 import { DocumentSection } from './DocumentSection';
 import { FlaggedItem } from './FlaggedItem';

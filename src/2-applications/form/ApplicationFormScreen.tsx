@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ApplicationForm } from './ApplicationForm';
-import { useFormSource } from './useFormSource';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { StateView } from '../../components/StateView';
 import { isEditable } from '../../drafts/draft';
 import type { ScreenProps } from '../../navigation/routes';
+
+import { ApplicationForm } from './ApplicationForm';
+import { useFormSource } from './useFormSource';
 
 export function ApplicationFormScreen({ navigation, route }: ScreenProps<'ApplicationForm'>): ReactElement {
   const { t } = useTranslation();

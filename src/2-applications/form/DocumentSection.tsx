@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DocumentSlot } from './DocumentSlot';
-import { FlaggedItem } from './FlaggedItem';
-import type { Corrections } from './useCorrections';
 import { useReusableDocumentsQuery } from '../../api/documents';
 import type { ApplicationDocument, DocDef } from '../../api/types';
 import { Section } from '../../components/Section';
 import type { Draft } from '../../drafts/draft';
+
+import { DocumentSlot } from './DocumentSlot';
+import { FlaggedItem } from './FlaggedItem';
+import type { Corrections } from './useCorrections';
 
 interface DocumentSectionProps {
   draft: Pick<Draft, 'id' | 'serviceId'>;

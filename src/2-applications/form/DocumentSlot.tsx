@@ -22,6 +22,7 @@ import { localize } from '../../i18n';
 import type { AppNavigation } from '../../navigation/routes';
 import { SPACING, useColors } from '../../theme';
 import { convertToRemoteFile, describeFile, getFileIcon } from '../documents';
+
 import { FileSourceButtons } from './FileSourceButtons';
 import { PendingAttachment } from './PendingAttachment';
 import { ReusableDocuments } from './ReusableDocuments';

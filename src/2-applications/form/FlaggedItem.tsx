@@ -2,13 +2,14 @@ import { type PropsWithChildren, type ReactNode, useContext, useRef } from 'reac
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Flag } from './useCorrections';
 import { Hint } from '../../components/Notice';
 import { ScrollToViewContext } from '../../components/ScrollArea';
 import { Text } from '../../components/Text';
 import { isolateText } from '../../i18n/text';
 import { useAdapters } from '../../platform/AdaptersContext';
 import { RADIUS, SPACING, TONES, useColors } from '../../theme';
+
+import type { Flag } from './useCorrections';
 
 interface FlaggedItemProps extends PropsWithChildren {
   flag: Flag | undefined;

@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import type { FormSource } from './useFormSource';
 import type { Schemas } from '../../api/types';
+
+import type { FormSource } from './useFormSource';
 
 export type Flag = Schemas['FlagResponse'];
 

@@ -3,12 +3,13 @@ import sortBy from 'lodash/sortBy';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 
-import { MembershipTypeField } from './MembershipTypeField';
 import { useMembershipsQuery } from '../../api/licences';
 import type { Application, ServiceDefinition } from '../../api/types';
 import { FormFields, type FormFieldsProps } from '../../components/form/FormFields';
 import type { FormData } from '../../components/form/useConfiguredForm';
 import { getPartValues, getText } from '../../components/form/validation';
+
+import { MembershipTypeField } from './MembershipTypeField';
 
 interface MembershipFieldsProps extends Required<FormFieldsProps> {
   definition: ServiceDefinition;

@@ -1,12 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { RenewalSheet } from './RenewalSheet';
 import { CardList } from '../../components/Card';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import type { FormField } from '../../components/form/formField';
 import { useFormControl } from '../../components/form/useFormControl';
 import { ChoiceRow } from '../../components/Row';
+
+import { RenewalSheet } from './RenewalSheet';
 
 interface MembershipTypeFieldProps {
   field: FormField;

@@ -3,7 +3,6 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useFormatComment } from './comments';
 import { useReplyTemplatesQuery } from '../../api/review';
 import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -11,6 +10,8 @@ import type { FormData } from '../../components/form/useConfiguredForm';
 import { Text } from '../../components/Text';
 import { localize } from '../../i18n';
 import { SPACING, useColors } from '../../theme';
+
+import { useFormatComment } from './comments';
 
 /** Sets `values.templateId` of the enclosing form. */
 export function TemplatePicker(): ReactElement | null {

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_COMMENT_LENGTH } from './comments';
 import { type ReplyTemplate, useSaveReplyTemplateMutation } from '../../api/review';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import type { FormField } from '../../components/form/formField';
@@ -12,6 +11,8 @@ import { getText } from '../../components/form/validation';
 import { RequestError } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { showToast } from '../../components/toast';
+
+import { MAX_COMMENT_LENGTH } from './comments';
 
 const TEXT_KEYS = ['textAr', 'textEn'] as const;
 

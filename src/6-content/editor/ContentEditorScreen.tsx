@@ -5,10 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
-import { createContentRequest, getFieldGroups, getInitialValues } from './contentForm';
-import { DeleteContentSheet } from './DeleteContentSheet';
-import { ImageField, type SelectedImage } from './ImageField';
-import { PreviewSheet } from './PreviewSheet';
 import type { ContentItem, ContentKind } from '../../api/content';
 import { type ContentRequest, useUploadImageMutation } from '../../api/contentEditing';
 import { IconButton } from '../../components/Button';
@@ -19,6 +15,11 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { showToast } from '../../components/toast';
 import type { ScreenProps } from '../../navigation/routes';
+
+import { createContentRequest, getFieldGroups, getInitialValues } from './contentForm';
+import { DeleteContentSheet } from './DeleteContentSheet';
+import { ImageField, type SelectedImage } from './ImageField';
+import { PreviewSheet } from './PreviewSheet';
 
 export function ContentEditorScreen({ navigation, route }: ScreenProps<'ContentEditor'>): ReactElement {
   const { kind, item } = route.params;

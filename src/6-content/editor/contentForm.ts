@@ -1,6 +1,5 @@
 import { t } from 'i18next';
 
-import { parseTypedTime, TIME_PATTERN } from './typedTime';
 import type { ContentItem, ContentKind } from '../../api/content';
 import type { ContentRequest } from '../../api/contentEditing';
 import type { FormValues, Language } from '../../api/types';
@@ -8,6 +7,8 @@ import type { FormField } from '../../components/form/formField';
 import { convertToQatarTime, getCalendarDate } from '../../i18n/dates';
 import { getDirection } from '../../i18n/languages';
 import { TYPOGRAPHY } from '../../theme';
+
+import { parseTypedTime, TIME_PATTERN } from './typedTime';
 
 const MAX_LENGTHS = { title: 160, venue: 160, body: 10_000, description: 10_000 };
 const TEXT_ATTRIBUTES = { news: ['title', 'body'], events: ['title', 'venue', 'description'] } as const;

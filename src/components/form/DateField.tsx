@@ -7,6 +7,7 @@ import { useAdapters } from '../../platform/AdaptersContext';
 import { ColorSchemeContext } from '../../theme';
 import { LinkButton } from '../Button';
 import { Sheet } from '../Sheet';
+
 import { FieldFrame, type FieldProps, PickerButton } from './FieldFrame';
 import { useFormControl } from './useFormControl';
 

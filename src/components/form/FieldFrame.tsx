@@ -7,6 +7,7 @@ import { Icon, type IconName } from '../Icon';
 import { ErrorMessage } from '../Notice';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+
 import type { FormField } from './formField';
 import type { FormPath } from './useConfiguredForm';
 import type { FormControl } from './useFormControl';

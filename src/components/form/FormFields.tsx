@@ -1,12 +1,13 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../theme';
+
 import { DateField } from './DateField';
 import { FieldLabel, type FieldProps } from './FieldFrame';
 import type { FormField } from './formField';
 import { SelectField } from './SelectField';
 import { TextField } from './TextField';
-import { SPACING } from '../../theme';
 
 export interface FormFieldsProps {
   fields: FormField[];

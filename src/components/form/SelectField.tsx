@@ -8,6 +8,7 @@ import { Hint } from '../Notice';
 import { ChoiceRow } from '../Row';
 import { SearchField } from '../SearchField';
 import { Sheet } from '../Sheet';
+
 import { FieldFrame, type FieldProps, PickerButton } from './FieldFrame';
 import { useFormControl } from './useFormControl';
 

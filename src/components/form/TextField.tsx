@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING, useColors } from '../../theme';
 import { TextInput } from '../TextInput';
+
 import { FieldFrame, type FieldProps, getInputBoxStyle } from './FieldFrame';
 import { useFormControl } from './useFormControl';
 

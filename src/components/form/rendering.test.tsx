@@ -10,6 +10,7 @@ import {
   storeSession,
   typeText,
 } from '../../../dev/testing/renderApp';
+
 import * as formControlModule from './useFormControl';
 
 it('renders one field for a keystroke', async () => {

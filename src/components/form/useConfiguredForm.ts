@@ -1,10 +1,11 @@
 import set from 'lodash/set';
 import { type FieldErrors, useForm, type UseFormReturn } from 'react-hook-form';
 
-import type { FormField } from './formField';
-import { validateValues } from './validation';
 import { ApiError } from '../../api/ApiError';
 import type { FormValues } from '../../api/types';
+
+import type { FormField } from './formField';
+import { validateValues } from './validation';
 
 /** Its paths equal those of the server's field errors: `values.<key>` and `documents.<key>`. */
 export interface FormData {

@@ -4,6 +4,7 @@ import type { TextInput, View } from 'react-native';
 
 import { useAdapters } from '../../platform/AdaptersContext';
 import { ScrollToViewContext } from '../ScrollArea';
+
 import type { FormData, FormPath } from './useConfiguredForm';
 
 export interface FormControl {

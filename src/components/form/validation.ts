@@ -1,7 +1,8 @@
-import type { FormField } from './formField';
 import type { FormValues, Schemas } from '../../api/types';
 import { getCalendarDate } from '../../i18n/dates';
 import { normalizeDigits, normalizeNumber, normalizeText } from '../../i18n/text';
+
+import type { FormField } from './formField';
 
 export type FieldErrorCode = Schemas['FieldErrorCode'];
 

@@ -16,6 +16,7 @@ import {
   renderApp,
   storeSession,
 } from '../../../dev/testing/renderApp';
+
 import { createConnectivity } from './connectivity';
 import { fileStorage } from './fileStorage';
 import { fileTransfer } from './fileTransfer';

@@ -1,4 +1,5 @@
 import { downloadFile, files, moveFile, writeFile } from '../../../dev/testing/fakeFileSystem';
+
 import { fileStorage } from './fileStorage';
 import { fileTransfer } from './fileTransfer';
 

@@ -1,6 +1,7 @@
 import { copyFile, exists, readdir, readFile, writeFile } from '@dr.pogodin/react-native-fs';
 
 import type { FileStorage } from '../adapters';
+
 import {
   convertUriToPath,
   createParentDirectory,

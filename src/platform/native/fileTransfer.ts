@@ -2,6 +2,7 @@ import { downloadFile } from '@dr.pogodin/react-native-fs';
 
 import { REQUEST_TIMEOUT_MS } from '../../api/httpClient';
 import type { FileTransfer } from '../adapters';
+
 import { createParentDirectory, getAbsolutePath, removeIfPresent, replaceFile } from './fileSystem';
 
 export const fileTransfer: FileTransfer = {

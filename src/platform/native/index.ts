@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AccessibilityInfo, Appearance, Linking } from 'react-native';
 
 import type { Adapters } from '../adapters';
+
 import { calendar } from './calendar';
 import { createConnectivity } from './connectivity';
 import { datePicker } from './datePicker';

@@ -1,6 +1,7 @@
 import RNPrint from 'react-native-print';
 
 import type { Printing } from '../adapters';
+
 import { convertUriToPath } from './fileSystem';
 
 export const printing: Printing = {

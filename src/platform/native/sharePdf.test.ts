@@ -1,7 +1,8 @@
 import Share from 'react-native-share';
 
-import { sharing } from './sharing';
 import { files } from '../../../dev/testing/fakeFileSystem';
+
+import { sharing } from './sharing';
 
 jest.mock('@dr.pogodin/react-native-fs', () => require('../../../dev/testing/fakeFileSystem'));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));

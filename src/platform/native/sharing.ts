@@ -2,6 +2,7 @@ import { CachesDirectoryPath, copyFile } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 
 import type { Sharing } from '../adapters';
+
 import { convertUriToPath, removeIfPresent } from './fileSystem';
 
 export const sharing: Sharing = {
