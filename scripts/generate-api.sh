@@ -4,7 +4,7 @@ set -euo pipefail
 cd "$(dirname "$0")/.."
 
 if [ "${1:-}" = --check ]; then
-  poetry -C server run python -m dev.export_openapi | diff --brief - server/openapi.json ||
+  poetry -C server run python -m dev.export_openapi | diff - server/openapi.json >/dev/null ||
     { echo 'server/openapi.json is stale: run `npm run generate:api`' >&2; exit 1; }
 else
   openapi_document=$(poetry -C server run python -m dev.export_openapi)
