@@ -32,16 +32,18 @@ export function SubmitSheet({ draftId, definition, application, onClose }: Submi
   const unchangedFlags = application?.flags.filter(flag => !flag.changed) ?? [];
 
   // A live update can unmount this sheet before the response arrives, which would drop `mutate`'s callbacks.
-  async function submitDraft(): Promise<void> {
-    try {
-      await submission.mutateAsync(draftId);
-      navigation.popToTop();
-      navigation.navigate('Confirmation', { applicationId: draftId });
-    } catch (error) {
-      if (showFieldErrors(form, error) || hasErrorCode(error, 'version_conflict')) {
-        onClose();
-      }
-    }
+  function submitDraft(): void {
+    submission.mutateAsync(draftId).then(
+      () => {
+        navigation.popToTop();
+        navigation.navigate('Confirmation', { applicationId: draftId });
+      },
+      error => {
+        if (showFieldErrors(form, error) || hasErrorCode(error, 'version_conflict')) {
+          onClose();
+        }
+      },
+    );
   }
 
   return (
