@@ -1,4 +1,4 @@
-"""Probes for a load balancer or an orchestrator. The app does not call them."""
+"""Probes for a load balancer or an orchestrator. The app uses liveness to detect an outage."""
 
 import asyncio
 from http import HTTPStatus
