@@ -6,6 +6,7 @@ import { AppState } from 'react-native';
 import type { Adapters } from '../platform/adapters';
 
 import { isTransientError } from './ApiError';
+import { serializeCache } from './serializeCache';
 
 /** A stored cache with another version is discarded. Increment it when a response changes shape. */
 const CACHE_FORMAT_VERSION = 1;
@@ -32,7 +33,11 @@ export async function createQueryClient({ keyValueStorage }: Adapters): Promise<
   });
   const [, restoration] = persistQueryClient({
     queryClient,
-    persister: createAsyncStoragePersister({ storage: keyValueStorage, key: 'queryCache' }),
+    persister: createAsyncStoragePersister({
+      storage: keyValueStorage,
+      key: 'queryCache',
+      serialize: serializeCache,
+    }),
     buster: String(CACHE_FORMAT_VERSION),
     maxAge: Infinity,
     dehydrateOptions: {
