@@ -1,7 +1,8 @@
 import { I18nManager } from 'react-native';
-import RNRestart from 'react-native-restart';
 
 import type { LayoutDirection } from '../adapters';
+
+import { restartApp } from './launch';
 
 export const layoutDirection: LayoutDirection = {
   applyDirection(isRightToLeft) {
@@ -9,7 +10,7 @@ export const layoutDirection: LayoutDirection = {
     I18nManager.allowRTL(isRightToLeft);
     I18nManager.forceRTL(isRightToLeft);
     if (I18nManager.isRTL !== isRightToLeft) {
-      RNRestart.restart();
+      restartApp();
     }
   },
 };

@@ -1,6 +1,10 @@
 import { Linking } from 'react-native';
+import RNRestart from 'react-native-restart';
 
+import { restartApp } from './launch';
 import { links } from './links';
+
+jest.mock('react-native-restart', () => ({ restart: jest.fn(), getReason: jest.fn(async () => null) }));
 
 const listener = jest.fn();
 
@@ -23,4 +27,17 @@ it('reports only later URLs after an ordinary start', async () => {
   await jest.runAllTimersAsync();
   Linking.addEventListener.mock.lastCall[1]({ url: 'maydan://events/2' });
   expect(listener.mock.calls).toEqual([['maydan://events/2']]);
+});
+
+it('does not report the launch URL again after a restart', async () => {
+  Linking.getInitialURL.mockResolvedValue('maydan://news/1');
+  links.onOpen(jest.fn());
+  await jest.runAllTimersAsync();
+  restartApp();
+  RNRestart.getReason.mockResolvedValueOnce(RNRestart.restart.mock.lastCall[0]);
+
+  links.onOpen(listener);
+  await jest.runAllTimersAsync();
+
+  expect(listener).not.toHaveBeenCalled();
 });
