@@ -3,6 +3,7 @@ import MockAdapter from 'axios-mock-adapter';
 import isEqual from 'lodash/isEqual';
 
 import type { Application, Schemas, User } from '../../src/api/types';
+import { isEditable } from '../../src/drafts/draft';
 
 import { CATALOGUE, createApplication, createUser, DOCUMENT, summarizeApplication } from './fixtures';
 
@@ -90,6 +91,9 @@ export class FakeApi {
     this.addApplicationRoute('get', '', application => [200, application]);
     this.addApplicationRoute('put', '/values', (application, { data }) => {
       const { values, version }: Schemas['UpdateValuesRequest'] = JSON.parse(data);
+      if (!isEditable(application)) {
+        return createErrorReply(409, 'invalid_status');
+      }
       if (isEqual(values, application.values)) {
         return [200, application];
       }
@@ -98,6 +102,9 @@ export class FakeApi {
         : createErrorReply(409, 'version_conflict');
     });
     this.addApplicationRoute('post', '/documents', application => {
+      if (!isEditable(application)) {
+        return createErrorReply(409, 'invalid_status');
+      }
       this.addApplication({ ...application, documents: [DOCUMENT] });
       return [200, DOCUMENT];
     });

@@ -21,6 +21,7 @@ import { DocumentList } from './DocumentList';
 import { getApplicationRoute } from './getApplicationRoute';
 import { StatusNotice } from './StatusNotice';
 import { Timeline } from './Timeline';
+import { UnsentChanges } from './UnsentChanges';
 import { WithdrawSheet } from './WithdrawSheet';
 
 export function RequestDetailScreen({ navigation, route }: ScreenProps<'RequestDetail'>): ReactElement {
@@ -106,6 +107,7 @@ function RequestContent({ application }: { application: Application }): ReactEle
       </ChipRow>
       <Text variant="title">{localize(definition, 'name')}</Text>
       <StatusNotice application={application} />
+      <UnsentChanges application={application} />
       {events.length > 0 && (
         <Section title={t('applications.progress')}>
           <Timeline events={events} />

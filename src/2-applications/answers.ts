@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import type { FieldDef, FormValues } from '../api/types';
+import type { Application, FieldDef, FormValues } from '../api/types';
 import { getPartValues, getText } from '../components/form/validation';
 import { localize } from '../i18n';
 import { formatDate } from '../i18n/dates';
@@ -27,4 +27,9 @@ export function formatAnswer(field: FieldDef, values: FormValues): string {
     return localize(option, 'label');
   }
   return field.type === 'date' && !Number.isNaN(Date.parse(text)) ? formatDate(text) : isolateText(text);
+}
+
+/** The fields whose answer in `deviceValues` differs from the application's. */
+export function listChangedFields({ definition, values }: Application, deviceValues: FormValues): FieldDef[] {
+  return definition.fields.filter(field => formatAnswer(field, deviceValues) !== formatAnswer(field, values));
 }

@@ -94,6 +94,16 @@ export class DocumentUploader {
     }
   }
 
+  /** Fills the slot with a copy of a document that the user uploaded for another application. */
+  async reuseDocument(slot: Slot, sourceDocumentId: string): Promise<void> {
+    await this.synchronizer.synchronizeDraft(slot.draftId);
+    const copy = await this.api.request('put', '/applications/{application_id}/documents/{doc_key}', {
+      path: { application_id: slot.draftId, doc_key: slot.docKey },
+      body: { sourceDocumentId },
+    });
+    this.onSlotChange(slot, copy);
+  }
+
   async removeDocument(slot: Slot): Promise<void> {
     await this.api.request('delete', '/applications/{application_id}/documents/{doc_key}', {
       path: { application_id: slot.draftId, doc_key: slot.docKey },
@@ -128,6 +138,7 @@ export class DocumentUploader {
   }
 
   private async recordFailure(slot: Slot, error: unknown): Promise<void> {
+    await this.synchronizer.recordStatusConflict(slot.draftId, error);
     const isFileRefused = error instanceof ApiError && (error.status === 413 || error.status === 422);
     if (isFileRefused) {
       await this.discardAttachment(slot);

@@ -63,6 +63,13 @@ export class DraftSynchronizer {
     }
   }
 
+  /** If another device has submitted or withdrawn the application, its changes stay but are no draft. */
+  async recordStatusConflict(draftId: string, error: unknown): Promise<void> {
+    if (hasErrorCode(error, 'invalid_status')) {
+      await this.store.updateDraft(draftId, () => ({ isResubmission: true }));
+    }
+  }
+
   private async sendChanges(draftId: string): Promise<number> {
     const draft = this.store.drafts.get(draftId);
     if (!draft) {
@@ -82,10 +89,8 @@ export class DraftSynchronizer {
       }));
       this.onApplicationChange(application);
     } catch (error) {
-      if (hasErrorCode(error, 'invalid_status')) {
-        // Another device has submitted or withdrawn the application, so it has no working copy any more.
-        await this.store.removeDraft(draftId);
-      } else if (!isTransientError(error)) {
+      await this.recordStatusConflict(draftId, error);
+      if (!isTransientError(error)) {
         await this.store.updateDraft(draftId, () => ({ unconfirmedValues: null }));
       }
       throw error;

@@ -16,7 +16,7 @@ export interface Draft {
   formatVersion: typeof DRAFT_FORMAT_VERSION;
   id: string;
   serviceId: string;
-  /** The application is Returned, not in Draft. */
+  /** The application has left Draft, so the server's lists show it. */
   isResubmission: boolean;
   values: FormValues;
   /** The server's version that `values` builds on; null until the server has the application. */

@@ -5,7 +5,7 @@ import { useSyncExternalStore } from 'react';
 import { useApiClient } from '../api/ApiClient';
 import { getApplicationKey } from '../api/applications';
 import { type Mutation, useUserMutation } from '../api/queries';
-import type { Application } from '../api/types';
+import type { Application, ApplicationDocument } from '../api/types';
 
 import { getSlotId, type Slot, type Upload } from './DocumentUploader';
 import type { Draft } from './draft';
@@ -25,6 +25,11 @@ export function useSynchronizationError(draftId: string): unknown {
 export function useUpload(slot: Slot): Upload | undefined {
   const { uploads } = useDraftServices().uploader;
   return useSyncExternalStore(uploads.subscribe, () => uploads.get(getSlotId(slot)));
+}
+
+export function useReuseDocumentMutation(draftId: string): Mutation<void, ApplicationDocument> {
+  const { uploader } = useDraftServices();
+  return useUserMutation(source => uploader.reuseDocument({ draftId, docKey: source.docKey }, source.id));
 }
 
 export function useSubmitDraftMutation(): Mutation<Application, string> {

@@ -142,6 +142,57 @@ it('reports no conflict after a save whose response was lost', async () => {
   await expectCompleteDraftOnServer();
 });
 
+describe('a submission from another device', () => {
+  async function changeDraftOffline(changeDraft) {
+    const draft = api.addApplication({ status: 'draft', reference: null, documents: [] });
+    await renderApp(adapters);
+    await reopenDraft();
+    await screen.findByLabelText('Shop name');
+    await setConnected(false);
+    await changeDraft();
+    await pressButton('Back');
+    api.addApplication({ ...draft, status: 'submitted', reference: '2027-000009', version: 2 });
+    await advanceTime(60_000);
+    await setConnected(true);
+    await advanceTime(2000);
+    await pressButton(/2027-000009/);
+    return draft;
+  }
+
+  const typeShopName = () => typeText('Shop name', VALUES.shop_name);
+
+  it('leaves the unsent answer on the request', async () => {
+    await changeDraftOffline(typeShopName);
+
+    expect(await screen.findByText(new RegExp(VALUES.shop_name))).toBeOnTheScreen();
+  });
+
+  it('leaves the unsent file on the request', async () => {
+    await changeDraftOffline(() => pressButton('Files'));
+
+    expect(await screen.findByText(/lease\.pdf/)).toBeOnTheScreen();
+  });
+
+  it('deletes the unsent changes when the user discards them', async () => {
+    await changeDraftOffline(typeShopName);
+
+    await pressButton('Discard these changes');
+
+    expect([...adapters.fileStorage.files.keys()]).toEqual([]);
+  });
+
+  it('offers the unsent answer again once the request is returned', async () => {
+    const draft = await changeDraftOffline(typeShopName);
+    api.addApplication({ ...draft, status: 'returned', reference: '2027-000009', version: 4 });
+    await restartApp(adapters);
+
+    await reopenDraft();
+    await pressButton('Edit and resubmit');
+
+    expect(await screen.findByRole('button', { name: 'Keep this phone’s' })).toBeOnTheScreen();
+  });
+});
+
 describe('an expired session', () => {
   beforeEach(async () => {
     await fillFormOffline();

@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { useDraftServices } from '../../drafts/DraftsProvider';
 import { useSynchronizationError } from '../../drafts/hooks';
 import { AnswerList } from '../AnswerList';
-import { formatAnswer } from '../answers';
+import { listChangedFields } from '../answers';
 
 interface ConflictSheetProps {
   draftId: string;
@@ -75,9 +75,7 @@ function Differences({
   deviceValues: FormValues;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const fields = application.definition.fields.filter(
-    field => formatAnswer(field, deviceValues) !== formatAnswer(field, application.values),
-  );
+  const fields = listChangedFields(application, deviceValues);
   return fields.length === 0 ? null : (
     <>
       <Text variant="label">{t('applications.thisVersion')}</Text>

@@ -3,14 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { useReuseDocumentMutation } from '../../api/documents';
 import type { ApplicationDocument } from '../../api/types';
 import { useIsOnline } from '../../api/useIsOnline';
 import { LinkButton } from '../../components/Button';
 import { RequestError } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { useDraftServices } from '../../drafts/DraftsProvider';
+import { useReuseDocumentMutation } from '../../drafts/hooks';
 import { formatDate, getCalendarDate } from '../../i18n/dates';
 import { isolateText } from '../../i18n/text';
 import type { AppNavigation } from '../../navigation/routes';
@@ -29,8 +28,7 @@ export function ReusableDocuments({ draftId, documents }: ReusableDocumentsProps
   const colors = useColors();
   const navigation = useNavigation<AppNavigation>();
   const isOnline = useIsOnline();
-  const { synchronizer } = useDraftServices();
-  const reuse = useReuseDocumentMutation(draftId, () => synchronizer.synchronizeDraft(draftId));
+  const reuse = useReuseDocumentMutation(draftId);
   const [isExpanded, setIsExpanded] = useState(false);
 
   if (documents.length === 0 || !isOnline) {
