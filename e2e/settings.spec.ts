@@ -15,6 +15,20 @@ test('the first launch continues with the introduction after the restart into Ar
   await expect(phone.getText('آخر الأخبار')).toBeVisible();
 });
 
+test('a swipe opens the next page of the introduction', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await reinstallApp(phone);
+  await phone.tapRow('English');
+  await expect(phone.getText('Apply at any hour')).toBeVisible();
+
+  await phone.page.mouse.move(320, 300);
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(60, 300, { steps: 4 });
+  await phone.page.mouse.up();
+
+  await expect(phone.getText('Follow every step')).toBeVisible();
+});
+
 test('a notification preference is stored on the server', async ({ openPhone }) => {
   const account = await Account.createApplicant();
   const phone = await openPhone({ account });

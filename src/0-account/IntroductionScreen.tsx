@@ -1,23 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
-import { BrandCard } from '../components/BrandCard';
 import { LinkButton } from '../components/Button';
-import { Icon } from '../components/Icon';
-import { FilledStar } from '../components/Logo';
 import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
+import { isRightToLeft } from '../i18n';
 import type { ScreenProps } from '../navigation/routes';
 import { useAppDispatch } from '../store/hooks';
 import { updateSettings } from '../store/settings';
 import { PILL_RADIUS, SPACING, useColors } from '../theme';
 
-const PAGES = [
-  { key: 'apply', icon: 'document-text-outline' },
-  { key: 'track', icon: 'notifications-outline' },
-  { key: 'print', icon: 'ribbon-outline' },
-] as const;
+import { IntroductionIllustration } from './IntroductionIllustration';
+
+const PAGES = ['apply', 'track', 'print'] as const;
+const SWIPE_DISTANCE = 48;
 
 /** Each page is a screen of the stack, so Android's Back and the iOS back swipe return to the previous one. */
 export function IntroductionScreen({ navigation, route }: ScreenProps<'Introduction'>): ReactElement {
@@ -28,9 +26,20 @@ export function IntroductionScreen({ navigation, route }: ScreenProps<'Introduct
   const page = PAGES[pageIndex] ?? PAGES[0];
   const isLastPage = pageIndex === PAGES.length - 1;
 
+  function openNextPage(): void {
+    navigation.push('Introduction', { pageIndex: pageIndex + 1 });
+  }
+
   function finishIntroduction(): void {
     dispatch(updateSettings({ firstLaunchStep: null }));
   }
+
+  const forwardSwipe = usePanGesture({
+    enabled: !isLastPage,
+    activeOffsetX: isRightToLeft() ? SWIPE_DISTANCE : -SWIPE_DISTANCE,
+    disableReanimated: true,
+    onActivate: openNextPage,
+  });
 
   return (
     <Screen
@@ -46,26 +55,22 @@ export function IntroductionScreen({ navigation, route }: ScreenProps<'Introduct
       actions={[
         isLastPage
           ? { label: t('account.introduction.finish'), onPress: finishIntroduction }
-          : {
-              label: t('account.introduction.next'),
-              onPress: () => navigation.push('Introduction', { pageIndex: pageIndex + 1 }),
-            },
+          : { label: t('account.introduction.next'), onPress: openNextPage },
       ]}
     >
-      <BrandCard style={styles.hero}>
-        <FilledStar size={200} color="onBrandSecondary" />
-        <View style={styles.icon}>
-          <Icon name={page.icon} size={80} color="brandEnd" />
+      <GestureDetector gesture={forwardSwipe}>
+        <View collapsable={false} style={styles.page}>
+          <IntroductionIllustration name={page} />
+          <View style={styles.texts}>
+            <Text variant="title" isCentered>
+              {t(`account.introduction.${page}.title`)}
+            </Text>
+            <Text color="textSecondary" isCentered>
+              {t(`account.introduction.${page}.message`)}
+            </Text>
+          </View>
         </View>
-      </BrandCard>
-      <View style={styles.texts}>
-        <Text variant="title" isCentered>
-          {t(`account.introduction.${page.key}.title`)}
-        </Text>
-        <Text color="textSecondary" isCentered>
-          {t(`account.introduction.${page.key}.message`)}
-        </Text>
-      </View>
+      </GestureDetector>
       <View
         accessible
         role="img"
@@ -75,13 +80,13 @@ export function IntroductionScreen({ navigation, route }: ScreenProps<'Introduct
         })}
         style={styles.dots}
       >
-        {PAGES.map(({ key }) => (
+        {PAGES.map(key => (
           <View
             key={key}
             style={[
               styles.dot,
-              key === page.key && styles.currentDot,
-              { backgroundColor: key === page.key ? colors.onPrimaryContainer : colors.inputBorder },
+              key === page && styles.currentDot,
+              { backgroundColor: key === page ? colors.onPrimaryContainer : colors.inputBorder },
             ]}
           />
         ))}
@@ -92,9 +97,8 @@ export function IntroductionScreen({ navigation, route }: ScreenProps<'Introduct
 
 const styles = StyleSheet.create({
   skip: { paddingHorizontal: SPACING.md },
-  hero: { flexGrow: 1, minHeight: 240, alignItems: 'center', justifyContent: 'center' },
-  icon: { position: 'absolute' },
-  texts: { minHeight: 160, justifyContent: 'center', gap: SPACING.sm },
+  page: { flexGrow: 1, gap: SPACING.md },
+  texts: { minHeight: 132, justifyContent: 'center', gap: SPACING.sm },
   dots: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.sm },
   dot: { width: 8, height: 8, borderRadius: PILL_RADIUS },
   currentDot: { width: 24 },

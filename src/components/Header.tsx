@@ -24,7 +24,7 @@ export function Header({ title, leading, trailing }: HeaderProps): ReactElement 
   const isFirstScreen = navigation.getState().routes[0]?.key === key;
 
   return (
-    <View style={[styles.header, isFirstScreen && styles.firstScreenHeader]}>
+    <View style={[styles.header, isFirstScreen && Boolean(title ?? leading) && styles.firstScreenHeader]}>
       {leading ??
         (!isFirstScreen && (
           <IconButton icon="chevron-back" color="text" label={t('common.back')} onPress={navigation.goBack} />

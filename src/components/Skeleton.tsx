@@ -119,7 +119,7 @@ function PageShape(): ReactElement {
   return <Bar width="100%" height={480} />;
 }
 
-function Bar(size: { width: DimensionValue; height: number }): ReactElement {
+export function Bar(size: { width: DimensionValue; height: number }): ReactElement {
   return <View style={[styles.bar, size, { backgroundColor: useColors().surfaceRaised }]} />;
 }
 
