@@ -9,6 +9,7 @@ import { QueryPlaceholder, type QueryState } from './QueryView';
 import { Skeleton, type SkeletonShape } from './Skeleton';
 import { StateView, type StateViewProps } from './StateView';
 import { useRefreshControl } from './useRefreshControl';
+import { useScrollDivider } from './useScrollDivider';
 
 interface Paging {
   hasNextPage: boolean;
@@ -37,6 +38,7 @@ export function List<Item extends { id: string }>({
   skeleton = 'rows',
 }: ListProps<Item>): ReactElement {
   const { t } = useTranslation();
+  const dividerProps = useScrollDivider();
   const refreshControl = useRefreshControl(query.refetch);
 
   function fetchNextPage(): void {
@@ -47,6 +49,7 @@ export function List<Item extends { id: string }>({
 
   return (
     <FlatList
+      {...dividerProps}
       data={items}
       keyExtractor={item => item.id}
       renderItem={({ item }) => renderItem(item)}

@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-
 import { SPACING } from '../theme';
 
 import { useRefreshControl } from './useRefreshControl';
+import { useScrollDivider } from './useScrollDivider';
 
 /** Scrolls the enclosing `ScrollArea` to a view. Null outside one. */
 export const ScrollToViewContext = createContext<((view: View) => void) | null>(null);
@@ -19,6 +20,7 @@ interface ScrollAreaProps extends PropsWithChildren {
 export function ScrollArea({ keyboardOffset = 0, onRefresh, children }: ScrollAreaProps): ReactElement {
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
+  const dividerProps = useScrollDivider();
   const refreshControl = useRefreshControl(onRefresh);
   const scrollToView = useCallback((view: View) => {
     if (contentRef.current) {
@@ -30,6 +32,7 @@ export function ScrollArea({ keyboardOffset = 0, onRefresh, children }: ScrollAr
 
   return (
     <KeyboardAwareScrollView
+      {...dividerProps}
       ref={scrollViewRef}
       bottomOffset={keyboardOffset + SPACING.xl}
       keyboardShouldPersistTaps="handled"
@@ -45,5 +48,5 @@ export function ScrollArea({ keyboardOffset = 0, onRefresh, children }: ScrollAr
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
-  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.screen, paddingTop: SPACING.sm },
+  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.screen, paddingTop: SPACING.md },
 });

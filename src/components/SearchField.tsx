@@ -52,6 +52,6 @@ const styles = StyleSheet.create({
     paddingStart: SPACING.lg,
     borderRadius: PILL_RADIUS,
   },
-  inset: { marginHorizontal: SPACING.screen, marginTop: SPACING.sm },
+  inset: { marginHorizontal: SPACING.screen, marginVertical: SPACING.sm },
   input: { flex: 1, minHeight: 48 },
 });
