@@ -14,7 +14,7 @@ const SERVICE_NAME = 'Copying and binding centre licence';
 const LEASE_FLAG = { target: 'document', key: 'lease', comment: 'The stamp is not readable.' } as const;
 const NAME_FLAG = { target: 'field', key: 'centre_name', comment: 'Use the registered name.' } as const;
 
-test('a one-document correction takes at most 6 taps from the inbox entry', async ({ openPhone }) => {
+test('a one-document correction takes 5 taps from the inbox entry', async ({ openPhone }) => {
   const account = await Account.createApplicant();
   const { id } = await createApplication(account, 'returned', DEFAULT_SERVICE_CODE, { flags: [LEASE_FLAG] });
   const phone = await openPhone({ account });

@@ -5,7 +5,7 @@ import { createApplication } from './support/applications';
 import { countTaps } from './support/countTaps';
 import { expect, test } from './support/test';
 
-test('a renewal takes at most 4 taps from the licence', async ({ openPhone }) => {
+test('a renewal takes 3 taps from the licence', async ({ openPhone }) => {
   // The API cannot backdate a licence, so this renews one of the demo data. No other test may use it.
   const account = await Account.signIn('company@example.com');
   const { items } = await account.request<Page<Licence>>('GET', '/licences?filter=current');

@@ -9,7 +9,7 @@ import { expect, test } from './support/test';
 
 const SERVICE_NAME = 'Copying and binding centre licence';
 
-async function cutOffServer({ page }: Phone): Promise<void> {
+async function blockApiRequests({ page }: Phone): Promise<void> {
   await page.route('**/api/**', route => route.abort());
 }
 
@@ -18,7 +18,7 @@ test('a draft typed during an outage survives a restart and reaches the server',
   const phone = await openPhone({ account });
   await phone.openService(SERVICE_NAME);
   await phone.tapButton('Apply');
-  await cutOffServer(phone);
+  await blockApiRequests(phone);
   await phone.getInput('Centre name').fill('مركز الكورنيش');
   await phone.pickFile('Lease', SAMPLE_PDF_PATH);
   await expect(phone.getText('Uploads when you are back online')).toBeVisible();
@@ -43,7 +43,7 @@ test('an edit on a second phone is shown beside the first, to choose from', asyn
   const phone = await openPhone({ account });
   await phone.openRequest(SERVICE_NAME);
   await expect(phone.getInput('Centre name')).toBeVisible();
-  await cutOffServer(phone);
+  await blockApiRequests(phone);
   await phone.getInput('Centre name').fill('Typed here');
   await account.request('PUT', `/applications/${draft.id}/values`, {
     version: draft.version,

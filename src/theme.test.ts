@@ -1,6 +1,6 @@
 import { COLOR_SCHEMES, TONES } from './theme';
 
-const GROUNDS = ['background', 'surface', 'surfaceRaised'];
+const BACKGROUNDS = ['background', 'surface', 'surfaceRaised'];
 const TEXT_COLORS = [
   'text',
   'textSecondary',
@@ -13,7 +13,7 @@ const TEXT_COLORS = [
 ];
 
 const TEXT_PAIRS = [
-  ...TEXT_COLORS.flatMap(foreground => GROUNDS.map(background => [foreground, background])),
+  ...TEXT_COLORS.flatMap(foreground => BACKGROUNDS.map(background => [foreground, background])),
   ...Object.values(TONES).flatMap(({ foreground, background }) => [
     [foreground, background],
     ['text', background],
