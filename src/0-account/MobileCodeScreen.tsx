@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useSendMobileCodeMutation, useVerifyMobileCodeMutation } from '../api/account';
+import { useIsOnline } from '../api/useIsOnline';
 import { LinkButton } from '../components/Button';
 import { CodeInput } from '../components/CodeInput';
 import { IconTile } from '../components/Icon';
@@ -23,6 +24,7 @@ const CODE_LENGTH = 6;
 export function MobileCodeScreen({ navigation, route }: ScreenProps<'MobileCode'>): ReactElement {
   const { t } = useTranslation();
   const { mobile } = useSignedInUser();
+  const isOnline = useIsOnline();
   const [code, setCode] = useState('');
   const completeStep = useCompleteAccountStep(route.params);
   const { mutate: sendCode, ...sending } = useSendMobileCodeMutation();
@@ -74,7 +76,11 @@ export function MobileCodeScreen({ navigation, route }: ScreenProps<'MobileCode'
       />
       <RequestError error={sending.error ?? verification.error} />
       <View style={styles.links}>
-        <LinkButton label={t('account.resendCode')} onPress={resendCode} isDisabled={sending.isPending} />
+        <LinkButton
+          label={t('account.resendCode')}
+          onPress={resendCode}
+          isDisabled={sending.isPending || !isOnline}
+        />
         <LinkButton
           label={t('account.changeMobile')}
           onPress={() => navigation.replace('Profile', route.params)}

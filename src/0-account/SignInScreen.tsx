@@ -4,10 +4,11 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useSignInMutation } from '../api/account';
 import type { ProviderName } from '../api/types';
+import { useIsOnline } from '../api/useIsOnline';
 import { BrandCard } from '../components/BrandCard';
 import { Button, LinkButton } from '../components/Button';
 import { Logo } from '../components/Logo';
-import { Notice, RequestError } from '../components/Notice';
+import { Hint, Notice, RequestError } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
@@ -31,6 +32,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
   const { t } = useTranslation();
   const isSessionExpired = useAppSelector(state => state.session.isExpired);
   const completeStep = useCompleteAccountStep(route.params);
+  const isOnline = useIsOnline();
   const signIn = useSignInMutation();
   const { height } = useWindowDimensions();
 
@@ -63,13 +65,18 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
           <Text color="textSecondary">{t('account.signInMessage')}</Text>
         </>
       )}
-      <RequestError error={signIn.error} />
+      {isOnline ? (
+        <RequestError error={signIn.error} />
+      ) : (
+        <Hint color="warning" text={t('common.connectionRequired')} />
+      )}
       {PROVIDERS.map(({ name, icon, variant }) => (
         <Button
           key={name}
           label={t(`account.continueWith.${name}`)}
           icon={icon}
           variant={variant}
+          isDisabled={!isOnline}
           isBusy={signIn.isPending && signIn.variables === name}
           onPress={() => signInWithProvider(name)}
         />

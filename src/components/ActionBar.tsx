@@ -20,11 +20,14 @@ export function ActionBar({ actions }: { actions: Action[] }): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const isOnline = useIsOnline();
+  const [onlineAction, ...otherOnlineActions] = actions.filter(action => action.requiresConnection);
   return (
     <View style={styles.bar}>
-      {!isOnline && actions.some(action => action.requiresConnection) && (
+      {!isOnline && onlineAction && (
         <Text variant="caption" color="warning" isCentered>
-          {t('common.connectionRequired')}
+          {otherOnlineActions.length === 0 && actions.length > 1
+            ? t('common.actionRequiresConnection', { label: onlineAction.label })
+            : t('common.connectionRequired')}
         </Text>
       )}
       <View style={styles.buttons}>

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { describeAcceptedFiles } from '../../1-catalogue/catalogue';
 import type { ApplicationDocument, DocDef } from '../../api/types';
+import { useIsOnline } from '../../api/useIsOnline';
 import { LinkButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import type { FormData } from '../../components/form/useConfiguredForm';
@@ -135,6 +136,7 @@ function UploadedDocument({
   const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
   const { uploader } = useDraftServices();
+  const isOnline = useIsOnline();
   const [isReplacing, setIsReplacing] = useState(false);
 
   return (
@@ -162,6 +164,7 @@ function UploadedDocument({
           label={t('applications.remove')}
           style={styles.link}
           color="error"
+          isDisabled={!isOnline}
           onPress={() => uploader.removeDocument(slot).catch(showErrorToast)}
         />
       </View>
