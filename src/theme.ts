@@ -108,6 +108,14 @@ export const TYPOGRAPHY: Record<Language, Record<TextVariant, TextStyle>> = {
   },
 };
 
+/** Large styles grow less than body text, as in the system's own apps, so that their words stay whole. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.2,
+  title: 1.4,
+  heading: 1.7,
+  code: 1.5,
+};
+
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, screen: 20, xl: 24 };
 export const RADIUS = 8;
 export const PILL_RADIUS = 999;

@@ -4,7 +4,7 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 import type { Language } from '../api/types';
 import { getLanguage } from '../i18n';
 import { getDirection } from '../i18n/languages';
-import { type ColorName, type TextVariant, TYPOGRAPHY, useColors } from '../theme';
+import { type ColorName, MAX_FONT_SCALES, type TextVariant, TYPOGRAPHY, useColors } from '../theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -26,6 +26,7 @@ export function Text({
   return (
     <NativeText
       role={variant === 'title' || variant === 'heading' ? 'heading' : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...props}
       style={[
         TYPOGRAPHY[language][variant],
