@@ -73,7 +73,7 @@ export function RequestDetailScreen({ navigation, route }: ScreenProps<'RequestD
 
   return (
     <Screen
-      title={application?.reference ?? undefined}
+      title={application?.reference ?? t('applications.request')}
       query={query}
       actions={application && getActions(application)}
     >

@@ -6,6 +6,7 @@ import { usePaymentStatusQuery } from '../api/payments';
 import { useInvalidateUserQueries } from '../api/queries';
 import type { Action } from '../components/ActionBar';
 import { LinkButton } from '../components/Button';
+import { Notice } from '../components/Notice';
 import { QueryView } from '../components/QueryView';
 import { Screen } from '../components/Screen';
 import { StateView } from '../components/StateView';
@@ -57,7 +58,7 @@ export function PaymentResultScreen({ navigation, route }: ScreenProps<'PaymentR
   }
 
   return (
-    <Screen actions={actions}>
+    <Screen title={t('payments.title')} actions={actions}>
       <QueryView query={paymentQuery} skeleton="result">
         {payment => (
           <StateView
@@ -76,6 +77,9 @@ export function PaymentResultScreen({ navigation, route }: ScreenProps<'PaymentR
           </StateView>
         )}
       </QueryView>
+      {!status && (paymentQuery.isError || paymentQuery.isPaused) && (
+        <Notice tone="info" title={t('payments.unknownTitle')} message={t('payments.unknownMessage')} />
+      )}
     </Screen>
   );
 }

@@ -18,6 +18,7 @@ import { List } from '../components/List';
 import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
 import { showErrorToast } from '../components/toast';
+import { useOpenTab } from '../components/useOpenTab';
 import { localize } from '../i18n';
 import { formatTimestamp } from '../i18n/dates';
 import { preventNumberBreaks } from '../i18n/text';
@@ -38,6 +39,7 @@ const KIND_ICONS: Record<InboxEntry['kind'], { name: IconName; tone: Tone }> = {
 
 export function InboxScreen(): ReactElement {
   const { t } = useTranslation();
+  const openTab = useOpenTab();
   const query = useNotificationsQuery();
   const unreadCount = useUnreadCount();
   const isOnline = useIsOnline();
@@ -75,6 +77,11 @@ export function InboxScreen(): ReactElement {
           icon: 'notifications-outline',
           title: t('notifications.emptyTitle'),
           message: t('notifications.emptyMessage'),
+          action: {
+            label: t('applications.browseServices'),
+            variant: 'secondary',
+            onPress: () => openTab('Catalogue'),
+          },
         }}
         renderItem={entry => <InboxCard entry={entry} onPress={() => openEntry(entry)} />}
       />

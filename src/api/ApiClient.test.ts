@@ -5,12 +5,13 @@ import { createErrorReply, FakeApi } from '../../dev/testing/FakeApi';
 
 import { ApiClient } from './ApiClient';
 
-let fakeApi, client, onSessionExpired, unsubscribe;
+let adapters, fakeApi, client, onSessionExpired, unsubscribe;
 
 beforeEach(async () => {
   fakeApi = new FakeApi();
   onSessionExpired = jest.fn();
-  client = new ApiClient(createFakeAdapters(), onSessionExpired);
+  adapters = createFakeAdapters();
+  client = new ApiClient(adapters, onSessionExpired);
   unsubscribe = onlineManager.subscribe(jest.fn());
   await client.tokenManager.setTokens({ accessToken: 'expired-token', refreshToken: 'refresh-token' });
 });
@@ -42,6 +43,15 @@ describe('with an expired access token', () => {
     await client.request('get', '/me').catch(jest.fn());
     removeRoute();
     expect(await client.request('get', '/me')).toEqual(fakeApi.user);
+  });
+});
+
+it("rejects a failed download with the server's error reference", async () => {
+  adapters.fileTransfer.downloadFile.mockResolvedValue(500);
+  fakeApi.addRoute('get', '/licences/1/pdf', () => createErrorReply(500, 'internal_error'));
+
+  await expect(client.downloadFile('/licences/1/pdf', 'licence.pdf')).rejects.toMatchObject({
+    correlationId: 'A1B2C3',
   });
 });
 

@@ -100,9 +100,14 @@ export class ApiClient {
   /** Stores the response of `url`, a path that the API returned, at `storagePath`. */
   downloadFile(url: string, storagePath: string): Promise<void> {
     return this.runMonitored(async accessToken => {
+      const headers = getAuthorizationHeaders(accessToken);
       const status = await this.adapters.fileTransfer
-        .downloadFile(this.adapters.apiUrl + url, getAuthorizationHeaders(accessToken), storagePath)
+        .downloadFile(this.adapters.apiUrl + url, headers, storagePath)
         .catch(() => null);
+      if (status !== null && status >= 500) {
+        // A download discards the error's body, so this request rejects with its code and reference.
+        await this.httpClient.get(url, { headers });
+      }
       if (status !== 200) {
         throw new ApiError(status);
       }

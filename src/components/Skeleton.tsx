@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING, useColors } from '../theme';
+import { CONTROL_HEIGHT, RADIUS, SPACING, useColors } from '../theme';
 
 import { Card } from './Card';
 import { FilledStar } from './Logo';
@@ -11,7 +11,13 @@ import { FilledStar } from './Logo';
 const DEFAULT_ITEM_COUNT = 6;
 
 /** These repeat once per item. The other shapes fill a screen. */
-const ITEM_SHAPES = { cards: CardShape, rows: RowShape, tiles: TileShape, text: TextShape };
+const ITEM_SHAPES = {
+  cards: CardShape,
+  rows: RowShape,
+  tiles: TileShape,
+  text: TextShape,
+  fields: FieldShape,
+};
 const SCREEN_SHAPES = { detail: DetailShape, article: ArticleShape, page: PageShape, result: ResultShape };
 
 export type SkeletonShape = keyof typeof ITEM_SHAPES | keyof typeof SCREEN_SHAPES;
@@ -83,6 +89,15 @@ function TextShape(): ReactElement {
   );
 }
 
+function FieldShape(): ReactElement {
+  return (
+    <View style={styles.field}>
+      <Bar width="40%" height={16} />
+      <Bar width="100%" height={CONTROL_HEIGHT} />
+    </View>
+  );
+}
+
 function DetailShape(): ReactElement {
   return (
     <>
@@ -126,6 +141,7 @@ export function Bar(size: { width: DimensionValue; height: number }): ReactEleme
 const styles = StyleSheet.create({
   stack: { gap: SPACING.md },
   text: { gap: SPACING.md, marginTop: SPACING.md },
+  field: { gap: SPACING.md, marginBottom: SPACING.sm },
   result: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg },
   fill: { flexGrow: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },

@@ -18,7 +18,7 @@ export function ApplicationFormScreen({ navigation, route }: ScreenProps<'Applic
 
   if (application && !isEditable(application)) {
     return (
-      <Screen>
+      <Screen title={t('applications.request')}>
         <StateView
           icon="lock-closed-outline"
           title={t('applications.notEditableTitle')}
@@ -42,11 +42,11 @@ export function ApplicationFormScreen({ navigation, route }: ScreenProps<'Applic
     );
   }
   return (
-    <Screen>
-      <QueryView query={query}>
+    <Screen title={t('applications.request')}>
+      <QueryView query={query} skeleton="fields">
         {() =>
           definition ? (
-            <Skeleton shape="detail" />
+            <Skeleton shape="fields" />
           ) : (
             <StateView
               icon="archive-outline"

@@ -6,7 +6,7 @@ import RNPrint from 'react-native-print';
 import RNRestart from 'react-native-restart';
 
 import { createFakeAdapters } from '../../../dev/testing/fakeAdapters';
-import { FakeApi } from '../../../dev/testing/FakeApi';
+import { createErrorReply, FakeApi } from '../../../dev/testing/FakeApi';
 import { files } from '../../../dev/testing/fakeFileSystem';
 import { createLicence } from '../../../dev/testing/fixtures';
 import {
@@ -89,6 +89,15 @@ describe('the payment browser', () => {
       url: 'https://api.test/return?status=paid',
     });
     expect(await screen.findByText('Payment failed')).toBeOnTheScreen();
+  });
+
+  it('does not suggest a failure when the status cannot be read', async () => {
+    await openCheckout('paid');
+    api.addRoute('post', '/payments/*/refresh', () => createErrorReply(500, 'internal_error'));
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('If you paid, there is nothing more to do')).toBeOnTheScreen();
   });
 
   it('asks the server when the page fails to load', async () => {
