@@ -25,7 +25,7 @@ export function getProfileFields(values: FormValues): FormField[] {
       key: 'fullName',
       type: 'text',
       label: t(`account.${idType}.name`),
-      hint: t('account.nameHint'),
+      hint: t(`account.${idType}.nameHint`),
       required: true,
       maxLength: 120,
       inputProps: { autoComplete: 'name', autoCapitalize: 'words', autoCorrect: false },

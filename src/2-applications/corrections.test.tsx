@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeAdapters } from '../../dev/testing/fakeAdapters';
 import { createErrorReply, FakeApi } from '../../dev/testing/FakeApi';
 import { DOCUMENT } from '../../dev/testing/fixtures';
-import { pressButton, pressElement, renderApp, storeSession } from '../../dev/testing/renderApp';
+import { pressButton, pressElement, renderApp, storeSession, typeText } from '../../dev/testing/renderApp';
 
 const LEASE_FLAG = {
   target: 'document',
@@ -51,6 +51,17 @@ describe('a returned request', () => {
     await openCorrection();
     await pressButton('Submit');
     expect(await screen.findByText('Not changed yet')).toBeOnTheScreen();
+  });
+
+  it('does not warn of a field that was corrected just before', async () => {
+    await openCorrection([{ ...LEASE_FLAG, target: 'field', key: 'shop_name' }]);
+    api.addRoute('put', '/applications/*/values', () => new Promise(() => {}));
+    await typeText('Shop name', 'Souq Books');
+
+    await pressButton('Submit');
+
+    await screen.findByText('Check and submit');
+    expect(screen.queryByText('Not changed yet')).toBeNull();
   });
 
   it('shows its reference when the resubmission fails on the server', async () => {

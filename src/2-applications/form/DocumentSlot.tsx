@@ -53,6 +53,12 @@ export function DocumentSlot({
   const attachment = useDraftSelector(draftId, draft => draft?.attachments[definition.key]);
   const upload = useUpload(slot);
   const label = localize(definition, 'label');
+  const error =
+    upload?.state === 'refused' ? (
+      <RequestError error={upload.error} />
+    ) : (
+      errorCode !== undefined && <ErrorMessage message={t(getErrorKey(errorCode))} />
+    );
   const sources = (
     <>
       <FileSourceButtons slot={slot} definition={definition} />
@@ -92,18 +98,11 @@ export function DocumentSlot({
               {describeAcceptedFiles(definition)}
             </Text>
           </View>
+          {error}
           {sources}
         </View>
       )}
-      {(errorCode !== undefined || upload?.state === 'refused') && (
-        <View style={styles.details}>
-          {upload?.state === 'refused' ? (
-            <RequestError error={upload.error} />
-          ) : (
-            <ErrorMessage message={t(getErrorKey(errorCode))} />
-          )}
-        </View>
-      )}
+      {error && (attachment || uploaded) && <View style={styles.details}>{error}</View>}
     </Card>
   );
 }

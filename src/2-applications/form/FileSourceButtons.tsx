@@ -49,6 +49,7 @@ export function FileSourceButtons({ slot, definition }: { slot: Slot; definition
 
   return (
     <>
+      <RequestError error={picking.error} />
       <View style={styles.buttons}>
         {sources.map(source => (
           <Touchable
@@ -64,7 +65,6 @@ export function FileSourceButtons({ slot, definition }: { slot: Slot; definition
           </Touchable>
         ))}
       </View>
-      <RequestError error={picking.error} />
       {picking.data === 'denied' && (
         <Notice
           tone="warning"

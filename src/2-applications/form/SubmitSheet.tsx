@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import isEqual from 'lodash/isEqual';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +17,8 @@ import { isolateLeftToRight } from '../../i18n/text';
 import type { AppNavigation } from '../../navigation/routes';
 import { AnswerList } from '../AnswerList';
 
+import type { Flag } from './useCorrections';
+
 interface SubmitSheetProps {
   draftId: string;
   definition: ServiceDefinition;
@@ -29,7 +32,10 @@ export function SubmitSheet({ draftId, definition, application, onClose }: Submi
   const navigation = useNavigation<AppNavigation>();
   const form = useFormContext<FormData>();
   const submission = useSubmitDraftMutation();
-  const unchangedFlags = application?.flags.filter(flag => !flag.changed) ?? [];
+  // The server has not compared the values that were typed last.
+  const isFlagStale = ({ target, key }: Flag): boolean =>
+    target === 'field' && !isEqual(form.getValues('values')[key], application?.values[key]);
+  const unchangedFlags = application?.flags.filter(flag => !flag.changed && !isFlagStale(flag)) ?? [];
 
   // A live update can unmount this sheet before the response arrives, which would drop `mutate`'s callbacks.
   function submitDraft(): void {

@@ -2,9 +2,11 @@ import findLast from 'lodash/findLast';
 import sortBy from 'lodash/sortBy';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { useMembershipsQuery } from '../../api/licences';
 import type { Application, ServiceDefinition } from '../../api/types';
+import type { FormField } from '../../components/form/formField';
 import { FormFields, type FormFieldsProps } from '../../components/form/FormFields';
 import type { FormData } from '../../components/form/useConfiguredForm';
 import { getPartValues, getText } from '../../components/form/validation';
@@ -23,6 +25,7 @@ export function MembershipFields({
   definition,
   application,
 }: MembershipFieldsProps): ReactElement {
+  const { t } = useTranslation();
   const form = useFormContext<FormData>();
   const memberships = useMembershipsQuery().data ?? [];
   const clubs = definition.fields.find(({ key }) => key === 'club')?.options ?? [];
@@ -46,10 +49,15 @@ export function MembershipFields({
     }
   }
 
+  const overrides: Record<string, Partial<FormField>> = {
+    club: { onSelect: prefillAddress },
+    member_id_number: { invalidMessage: t('applications.membership.invalidIdNumber') },
+  };
   // The type comes first, because a renewal answers every other field.
-  const orderedFields = sortBy(fields, ({ key }) => key !== 'membership_type').map(field =>
-    field.key === 'club' ? { ...field, onSelect: prefillAddress } : field,
-  );
+  const orderedFields = sortBy(fields, ({ key }) => key !== 'membership_type').map(field => ({
+    ...field,
+    ...overrides[field.key],
+  }));
   const isNewDraft = !application?.reference && !application?.renewedApplicationId;
 
   return (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { type Membership, useMembershipsQuery, useRenewalMutation } from '../../api/licences';
 import { CardList } from '../../components/Card';
@@ -11,9 +11,10 @@ import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { StateView } from '../../components/StateView';
 import { localize } from '../../i18n';
+import { formatDate } from '../../i18n/dates';
 import { isolateText } from '../../i18n/text';
 import type { AppNavigation } from '../../navigation/routes';
-import { useColors } from '../../theme';
+import { SPACING, useColors } from '../../theme';
 import { describeExpiry } from '../describeProgress';
 import { getApplicationRoute } from '../getApplicationRoute';
 
@@ -35,28 +36,33 @@ export function RenewalSheet({ onClose }: { onClose(): void }): ReactElement {
   }
 
   function renderMembership(membership: Membership): ReactElement {
-    const { id, licenceId, memberName, renewalOpen, validTo } = membership;
+    const { id, licenceId, memberName, renewalOpen, renewalOpensOn, validTo } = membership;
     return (
-      <Row
-        key={id}
-        icon={renewalOpen ? 'refresh-outline' : 'time-outline'}
-        tone={renewalOpen ? 'brand' : 'neutral'}
-        title={isolateText(memberName)}
-        subtitle={`${localize(membership, 'clubName')} · ${describeExpiry(validTo)}`}
-        trailing={
-          renewal.isPending &&
-          renewal.variables === licenceId && (
-            <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
-          )
-        }
-        onPress={() => !renewal.isPending && startRenewal(licenceId)}
-      />
+      <View key={id}>
+        <Row
+          icon={renewalOpen ? 'refresh-outline' : 'time-outline'}
+          tone={renewalOpen ? 'brand' : 'neutral'}
+          title={isolateText(memberName)}
+          subtitle={`${localize(membership, 'clubName')} · ${renewalOpen ? describeExpiry(validTo) : t('applications.membership.opensOn', { date: formatDate(renewalOpensOn) })}`}
+          trailing={
+            renewal.isPending &&
+            renewal.variables === licenceId && (
+              <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
+            )
+          }
+          onPress={() => !renewal.isPending && startRenewal(licenceId)}
+        />
+        {renewal.isError && renewal.variables === licenceId && (
+          <View style={styles.error}>
+            <RequestError error={renewal.error} />
+          </View>
+        )}
+      </View>
     );
   }
 
   return (
     <Sheet title={t('applications.membership.renewalTitle')} onClose={onClose}>
-      <RequestError error={renewal.error} />
       <QueryView query={query} skeleton="rows">
         {memberships =>
           memberships.length > 0 ? (
@@ -74,3 +80,7 @@ export function RenewalSheet({ onClose }: { onClose(): void }): ReactElement {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  error: { paddingBottom: SPACING.md },
+});
