@@ -5,6 +5,7 @@ import { FakeApi } from '../dev/testing/FakeApi';
 import { createLicence, createUser } from '../dev/testing/fixtures';
 import {
   advanceTime,
+  openRequestRow,
   pressButton,
   pressElement,
   renderApp,
@@ -23,8 +24,7 @@ beforeEach(async () => {
 });
 
 async function openLicence() {
-  await pressElement('tab', 'My requests');
-  await pressButton(/Bookshop licence/);
+  await openRequestRow();
   await pressButton('Print licence');
   await screen.findByLabelText('Document');
 }
@@ -100,8 +100,7 @@ describe('recovery', () => {
     const application = api.addApplication({});
     api.addRoute('get', '/applications/*', () => [200, { ...application, events: null }]);
     await renderApp(adapters);
-    await pressElement('tab', 'My requests');
-    await pressButton(/Bookshop licence/);
+    await openRequestRow();
     await pressButton('Restart Maydan');
     expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
   });

@@ -51,3 +51,9 @@ export async function typeText(label: string, text: string): Promise<void> {
   const input = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(input, text));
 }
+
+/** Opens the request of the fixture's service from My requests. */
+export async function openRequestRow(): Promise<void> {
+  await pressElement('tab', 'My requests');
+  await pressButton(/Bookshop licence/);
+}

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeAdapters } from '../../dev/testing/fakeAdapters';
 import { createErrorReply, FakeApi } from '../../dev/testing/FakeApi';
 import { DOCUMENT } from '../../dev/testing/fixtures';
-import { pressButton, pressElement, renderApp, storeSession, typeText } from '../../dev/testing/renderApp';
+import { openRequestRow, pressButton, renderApp, storeSession, typeText } from '../../dev/testing/renderApp';
 
 const LEASE_FLAG = {
   target: 'document',
@@ -25,8 +25,7 @@ beforeEach(async () => {
 async function openRequest(overrides) {
   api.addApplication(overrides);
   await renderApp(adapters);
-  await pressElement('tab', 'My requests');
-  await pressButton(/Bookshop licence/);
+  await openRequestRow();
 }
 
 async function openCorrection(flags = [LEASE_FLAG]) {

@@ -20,6 +20,10 @@ async function renderHome() {
   await screen.findByText('Theatre season opens');
 }
 
+async function pullToRefresh() {
+  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+}
+
 it('shows the cached content before any response', async () => {
   await renderHome();
   await advanceTime(2000);
@@ -28,12 +32,19 @@ it('shows the cached content before any response', async () => {
   expect(screen.getByText('Oud evening')).toBeOnTheScreen();
 });
 
-it('refreshes the news and the counter on a pull', async () => {
+it('refreshes the news on a pull', async () => {
   await renderHome();
   api.addRoute('get', '/home', () => [200, { news: [{ ...NEWS_ITEM, titleEn: 'Fresh news' }], events: [] }]);
-  api.addRoute('get', '/me/action-counts', () => [200, { returnedCount: 0, awaitingPaymentCount: 1 }]);
-  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await pullToRefresh();
   expect(await screen.findByText('Fresh news')).toBeOnTheScreen();
+});
+
+it('refreshes the counter on a pull', async () => {
+  await renderHome();
+  api.addRoute('get', '/me/action-counts', () => [200, { returnedCount: 0, awaitingPaymentCount: 1 }]);
+
+  await pullToRefresh();
+
   expect(await screen.findByText('1 to pay')).toBeOnTheScreen();
 });
 

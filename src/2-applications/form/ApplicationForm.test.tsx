@@ -5,8 +5,8 @@ import { createFakeAdapters } from '../../../dev/testing/fakeAdapters';
 import { createErrorReply, FakeApi } from '../../../dev/testing/FakeApi';
 import {
   advanceTime,
+  openRequestRow,
   pressButton,
-  pressElement,
   renderApp,
   storeSession,
   typeText,
@@ -23,8 +23,7 @@ beforeEach(async () => {
 async function openDraft(overrides = {}) {
   const draft = api.addApplication({ status: 'draft', reference: null, ...overrides });
   await renderApp(adapters);
-  await pressElement('tab', 'My requests');
-  await pressButton(/Bookshop licence/);
+  await openRequestRow();
   await screen.findByLabelText('Shop name');
   return draft;
 }

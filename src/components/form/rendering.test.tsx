@@ -4,8 +4,7 @@ import { createFakeAdapters } from '../../../dev/testing/fakeAdapters';
 import { FakeApi } from '../../../dev/testing/FakeApi';
 import {
   advanceTime,
-  pressButton,
-  pressElement,
+  openRequestRow,
   renderApp,
   storeSession,
   typeText,
@@ -20,8 +19,7 @@ it('renders one field for a keystroke', async () => {
   await storeSession(adapters, api.user);
   const useFormControl = jest.spyOn(formControlModule, 'useFormControl');
   await renderApp(adapters);
-  await pressElement('tab', 'My requests');
-  await pressButton(/Bookshop licence/);
+  await openRequestRow();
   await screen.findByLabelText('Shop name');
   await advanceTime(1000);
 

@@ -11,6 +11,7 @@ import { files } from '../../../dev/testing/fakeFileSystem';
 import { createLicence } from '../../../dev/testing/fixtures';
 import {
   advanceTime,
+  openRequestRow,
   pressButton,
   pressElement,
   renderApp,
@@ -59,8 +60,7 @@ beforeEach(async () => {
 async function openRequest(overrides) {
   api.addApplication(overrides);
   await renderApp(adapters);
-  await pressElement('tab', 'My requests');
-  await pressButton(/Bookshop licence/);
+  await openRequestRow();
 }
 
 describe('the payment browser', () => {
