@@ -13,7 +13,7 @@ import typer
 from dev.database import create_database_if_absent, drop_database
 from dev.environment import STATE_DIRECTORY, Ports, create_environment, get_database_url, get_public_host
 from dev.seed import seed_database
-from maydan.core.resources import run_async_task
+from maydan.core.runners import run_with_new_resources
 from maydan.migrations import upgrade_database
 from maydan.settings import DatabaseSettings
 
@@ -37,7 +37,7 @@ def run_servers(
         state_directory.mkdir(parents=True, exist_ok=True)
         create_database_if_absent(database_url)
         upgrade_database(DatabaseSettings())
-        run_async_task(seed_database)
+        run_with_new_resources(seed_database)
 
         uvicorn = ["uvicorn", "--factory", "--log-level=warning"]
         reload_options = [] if temporary else ["--reload", "--reload-dir=maydan"]

@@ -69,14 +69,13 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
 
 
 def create_app() -> FastAPI:
-    error_content = {"application/json": {"schema": {"$ref": "#/components/schemas/ErrorResponse"}}}
     app = FastAPI(
         title="Maydan API",
         version=version("maydan"),
         lifespan=manage_resources,
         responses={
-            "4XX": {"model": ErrorResponse, "content": error_content, "description": "Request refused"},
-            "5XX": {"model": ErrorResponse, "content": error_content, "description": "Server error"},
+            "4XX": {"model": ErrorResponse, "description": "Request refused"},
+            "5XX": {"model": ErrorResponse, "description": "Server error"},
         },
         generate_unique_id_function=lambda route: route.name,
         docs=None,

@@ -9,6 +9,7 @@ from celery.schedules import crontab
 from maydan.applications.tasks import send_expiry_reminders
 from maydan.core.logs import LOGGING_CONFIG
 from maydan.core.middleware import correlation_id_variable
+from maydan.core.runners import task_runner
 from maydan.core.task_queue import CORRELATION_ID_HEADER
 from maydan.notifications.tasks import requeue_due_messages
 from maydan.operations.tasks import delete_expired_rows, delete_orphaned_files
@@ -55,3 +56,9 @@ def log_task(sender: "Task[..., object]", exception: BaseException | None = None
     fields = {"task": sender.name, "rowIds": sender.request.args}
     level = logging.ERROR if exception else logging.INFO
     logger.log(level, "task failed" if exception else "task", exc_info=exception, extra={"fields": fields})
+
+
+@signals.worker_process_shutdown.connect
+@signals.worker_shutdown.connect
+def close_task_runner(**_: object) -> None:
+    task_runner.close()

@@ -7,8 +7,9 @@ from uuid import UUID
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
+from maydan.accounts.access_tokens import decode_access_token
 from maydan.accounts.models import Role, User
-from maydan.accounts.sessions import decode_access_token, get_session_user
+from maydan.accounts.sessions import get_session_user
 from maydan.core.dependencies import DatabaseSession, get_resources
 from maydan.core.errors import ForbiddenError, UnauthorizedError
 

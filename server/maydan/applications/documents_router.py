@@ -1,5 +1,5 @@
 from http import HTTPStatus
-from typing import Annotated
+from typing import Annotated, get_args
 from uuid import UUID
 
 from fastapi import APIRouter, Query, Request
@@ -11,8 +11,9 @@ from maydan.applications import document_reuse, documents
 from maydan.applications.schemas import AttachDocumentRequest, DocumentResponse
 from maydan.catalogue.definitions import Key
 from maydan.core.dependencies import AppResources, DatabaseSession
-from maydan.core.downloads import get_download_headers
+from maydan.core.downloads import describe_response_content, get_download_headers
 from maydan.core.multipart import describe_upload, read_upload
+from maydan.core.uploads import MimeType
 
 router = APIRouter(tags=["documents"])
 
@@ -79,7 +80,7 @@ async def remove_document(
 @router.get(
     "/documents/{document_id}/file",
     response_class=StreamingResponse,
-    responses={200: {"content": {"application/pdf": {}, "image/jpeg": {}, "image/png": {}}}},
+    responses=describe_response_content(*get_args(MimeType)),
 )
 async def download_document(
     session: DatabaseSession, resources: AppResources, user: CurrentUser, document_id: UUID

@@ -1,9 +1,9 @@
 from celery import shared_task
 
 from maydan.applications import reminders
-from maydan.core.resources import run_async_task
+from maydan.core.runners import task_runner
 
 
 @shared_task(name="applications.send_expiry_reminders")
 def send_expiry_reminders() -> None:
-    run_async_task(lambda session, _: reminders.send_expiry_reminders(session))
+    task_runner.run_operation(lambda session, _: reminders.send_expiry_reminders(session))

@@ -11,14 +11,11 @@ from maydan.content.models import Event, NewsItem
 from maydan.content.schemas import EventPage, EventResponse, HomeResponse, ImageSize, NewsResponse
 from maydan.core.caching import ResponseCache, create_conditional_response
 from maydan.core.dependencies import AppResources, DatabaseSession
+from maydan.core.downloads import describe_response_content
 from maydan.core.pagination import Page, PageParameters, PageRequest
 
 router = APIRouter(tags=["content"], responses={304: {"description": "Not modified"}})
 _first_news_page_cache = ResponseCache("news", lambda session: service.list_news(session, PageRequest()))
-
-
-class JpegResponse(Response):
-    media_type = "image/jpeg"
 
 
 @router.get("/home", response_model=HomeResponse)
@@ -66,9 +63,12 @@ async def get_ministry(request: Request) -> Response:
     return create_conditional_response(request, request.app.state.ministry)
 
 
-@router.get("/images/{image_id}/{size}", response_class=JpegResponse)
+@router.get(
+    "/images/{image_id}/{size}", response_class=Response, responses=describe_response_content("image/jpeg")
+)
 async def get_image(
     session: DatabaseSession, resources: AppResources, image_id: UUID, size: ImageSize
-) -> JpegResponse:
+) -> Response:
     content = await images.read_image(session, resources.storage, image_id, size)
-    return JpegResponse(content, headers={"Cache-Control": "public, max-age=31536000, immutable"})
+    headers = {"Cache-Control": "public, max-age=31536000, immutable"}
+    return Response(content, media_type="image/jpeg", headers=headers)

@@ -1,13 +1,11 @@
-"""The connections that a process holds: one set per API process, one per worker task or CLI command."""
+"""The connections that a process holds: one set per API process, worker process or CLI command."""
 
-import asyncio
-from collections.abc import AsyncIterator, Awaitable, Callable
+from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, closing
 from dataclasses import dataclass
-from typing import TypeVar
 
 import httpx2
-from sqlalchemy import NullPool, event
+from sqlalchemy import event
 from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.pool import ConnectionPoolEntry
@@ -17,9 +15,8 @@ from maydan.core.task_queue import TASK_QUEUE_KEY, TaskQueue
 from maydan.settings import Settings
 
 UPSTREAM_TIMEOUT_SECONDS = 10
+POOL_TIMEOUT_SECONDS = 15
 SETTINGS_KEY = "settings"
-
-Result = TypeVar("Result")
 
 
 @dataclass(frozen=True)
@@ -39,23 +36,23 @@ def _replace_closed_connection(_connection: object, pool_entry: ConnectionPoolEn
         raise DisconnectionError
 
 
-def _create_engine(settings: Settings, is_pooled: bool, isolation_level: str) -> AsyncEngine:
-    # An overflow connection is closed after each use, which is slowest under load, so the pool has none.
-    pool_options = {"pool_size": settings.database_pool_size, "max_overflow": 0, "pool_timeout": 15}
+def _create_engine(settings: Settings, isolation_level: str) -> AsyncEngine:
     engine = create_async_engine(
         settings.async_database_url,
         isolation_level=isolation_level,
         hide_parameters=True,  # Keeps ID numbers and form values out of exceptions.
-        **(pool_options if is_pooled else {"poolclass": NullPool}),
+        pool_size=settings.database_pool_size,
+        max_overflow=0,  # An overflow connection is closed after each use, which is slowest under load.
+        pool_timeout=POOL_TIMEOUT_SECONDS,
     )
     event.listen(engine.sync_engine, "checkout", _replace_closed_connection)
     return engine
 
 
 @asynccontextmanager
-async def open_resources(settings: Settings, *, is_pooled: bool = True) -> AsyncIterator[Resources]:
-    engine = _create_engine(settings, is_pooled, "READ COMMITTED")
-    autocommit_engine = _create_engine(settings, is_pooled, "AUTOCOMMIT")
+async def open_resources(settings: Settings) -> AsyncIterator[Resources]:
+    engine = _create_engine(settings, "READ COMMITTED")
+    autocommit_engine = _create_engine(settings, "AUTOCOMMIT")
     try:
         async with httpx2.AsyncClient(timeout=UPSTREAM_TIMEOUT_SECONDS) as http_client:
             with closing(TaskQueue(settings.celery_broker_url)) as task_queue:
@@ -67,19 +64,3 @@ async def open_resources(settings: Settings, *, is_pooled: bool = True) -> Async
     finally:
         await engine.dispose()
         await autocommit_engine.dispose()
-
-
-def run_async_task(operation: Callable[[AsyncSession, Resources], Awaitable[Result]]) -> Result:
-    """Run `operation` from synchronous code (a Celery task, a CLI command) and commit its session."""
-    settings = Settings.load()
-
-    async def run_operation() -> Result:
-        async with (
-            open_resources(settings, is_pooled=False) as resources,
-            resources.session_factory() as session,
-        ):
-            result = await operation(session, resources)
-            await session.commit()
-            return result
-
-    return asyncio.run(run_operation())

@@ -7,8 +7,9 @@ from fastapi import WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from maydan.accounts.access_tokens import AccessClaims, decode_access_token
 from maydan.accounts.models import User
-from maydan.accounts.sessions import AccessClaims, decode_access_token, get_session_user
+from maydan.accounts.sessions import get_session_user
 from maydan.core.changes import Change, ChangeKind, ChangeListener, ChangeQueue
 from maydan.core.clock import get_now
 from maydan.core.errors import ForbiddenError, UnauthorizedError

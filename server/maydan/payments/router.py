@@ -2,13 +2,13 @@ from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Header, Request
+from fastapi import APIRouter, Depends, Header, Request, Response
 from fastapi.responses import HTMLResponse
 
 from maydan.accounts.dependencies import CurrentUser
 from maydan.accounts.rate_limits import LIMIT_PDFS, LIMIT_WRITES
 from maydan.core.dependencies import AppResources, DatabaseSession
-from maydan.core.downloads import PdfResponse, get_download_headers
+from maydan.core.downloads import PDF_MEDIA_TYPE, create_pdf_response, describe_response_content
 from maydan.core.signatures import SIGNATURE_HEADER
 from maydan.core.templates import render_template
 from maydan.payments import receipt, service, settlement
@@ -50,10 +50,15 @@ async def refresh_payment(
     return await service.refresh_payment(session, gateway, user, payment_id)
 
 
-@router.get("/payments/{payment_id}/receipt", response_class=PdfResponse, dependencies=[LIMIT_PDFS])
-async def get_receipt_pdf(session: DatabaseSession, user: CurrentUser, payment_id: UUID) -> PdfResponse:
+@router.get(
+    "/payments/{payment_id}/receipt",
+    response_class=Response,
+    responses=describe_response_content(PDF_MEDIA_TYPE),
+    dependencies=[LIMIT_PDFS],
+)
+async def get_receipt_pdf(session: DatabaseSession, user: CurrentUser, payment_id: UUID) -> Response:
     file_name, content = await receipt.get_receipt_pdf(session, user, payment_id)
-    return PdfResponse(content, headers=get_download_headers(file_name))
+    return create_pdf_response(file_name, content)
 
 
 @router.post("/payments/callback", status_code=HTTPStatus.NO_CONTENT)
@@ -66,7 +71,7 @@ async def receive_callback(
     await settlement.apply_report(session, gateway.parse_callback(await request.body(), signature))
 
 
-@router.get("/payments/return", response_class=HTMLResponse)
-async def get_return_page() -> str:
-    """Where the hosted page ends. The app closes its browser here; the page proves nothing."""
-    return render_template("payment_return.html")
+@router.get("/payments/return", response_class=Response, responses=describe_response_content("text/html"))
+async def get_return_page() -> HTMLResponse:
+    """The hosted page's return URL. The app closes its browser here; it does not confirm a payment."""
+    return HTMLResponse(render_template("payment_return.html"))

@@ -49,3 +49,14 @@ async def test_exhausted_connection_pool_responds_503(app, applicant, monkeypatc
     response = await applicant.get("/me")
     monkeypatch.undo()
     assert get_error(response) == (503, "server_busy")
+
+
+def test_openapi_declares_every_error_as_json(app):
+    media_types = {
+        media_type
+        for path_item in app.openapi()["paths"].values()
+        for operation in path_item.values()
+        for status in ("4XX", "5XX")
+        for media_type in operation["responses"][status]["content"]
+    }
+    assert media_types == {"application/json"}

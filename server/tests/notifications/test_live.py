@@ -10,7 +10,7 @@ import pytest
 from sqlalchemy import text
 from websockets import ConnectionClosed, connect
 
-from maydan.accounts import sessions
+from maydan.accounts.access_tokens import ACCESS_TOKEN_LIFETIME
 from maydan.accounts.models import Role, User
 from maydan.accounts.staff import bind_invitation, invite_staff, remove_staff
 from maydan.core import changes
@@ -115,7 +115,7 @@ async def test_silent_client_is_disconnected(open_socket, monkeypatch):
 async def test_token_expiry_closes_the_socket(applicant, open_socket, monkeypatch, time_machine):
     monkeypatch.setattr(live, "HEARTBEAT_INTERVAL_SECONDS", 0.01)
     socket = await open_socket(applicant)
-    time_machine.shift(sessions.ACCESS_TOKEN_LIFETIME + timedelta(seconds=1))
+    time_machine.shift(ACCESS_TOKEN_LIFETIME + timedelta(seconds=1))
     assert await receive_close_code(socket) == 4401
 
 
