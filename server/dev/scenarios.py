@@ -28,7 +28,7 @@ RETURN_NOTE = "The signature on the consent letter is cut off. Please photograph
 REJECTION_NOTE = "A publication with this title is already licensed."
 
 
-async def get_service(session: AsyncSession, service_code: str) -> Service:
+async def get_service_by_code(session: AsyncSession, service_code: str) -> Service:
     return (await session.scalars(select(Service).where(Service.code == service_code))).one()
 
 
@@ -36,7 +36,7 @@ async def create_complete_draft(
     session: AsyncSession, storage: FileStorage, applicant: User, service_code: str, values: FormValues
 ) -> Application:
     """Create a draft with every document. `values` override the sample values."""
-    service = await get_service(session, service_code)
+    service = await get_service_by_code(session, service_code)
     request = CreateApplicationRequest(
         id=uuid4(), service_id=service.id, values=create_sample_values(service.fields) | values
     )

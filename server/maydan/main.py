@@ -7,23 +7,26 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
-from fastapi.middleware.gzip import GZipMiddleware
+from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
 from maydan.account_deletion.router import router as account_deletion_router
 from maydan.accounts.apple_router import router as apple_router
 from maydan.accounts.router import router as accounts_router
 from maydan.applications.documents_router import router as documents_router
+from maydan.applications.licences_router import router as licences_router
 from maydan.applications.router import router as applications_router
 from maydan.catalogue.router import router as catalogue_router
 from maydan.content.editor_router import router as editor_router
 from maydan.content.ministry import load_ministry
 from maydan.content.router import router as content_router
+from maydan.core.body_limits import BodyLimitMiddleware
 from maydan.core.changes import open_change_listener
+from maydan.core.correlation import CorrelationIdMiddleware
+from maydan.core.downloads import PDF_MEDIA_TYPE
 from maydan.core.error_responses import ErrorResponse, register_error_handlers
 from maydan.core.logs import AccessLogMiddleware
-from maydan.core.middleware import BodyLimitMiddleware, CorrelationIdMiddleware
 from maydan.core.resources import open_resources
-from maydan.licences.router import router as licences_router
+from maydan.licences.router import router as licence_pdf_router
 from maydan.licences.verification_router import router as verification_router
 from maydan.memberships.router import router as memberships_router
 from maydan.notifications.live_router import router as live_router
@@ -47,6 +50,7 @@ ROUTERS = (
     notifications_router,
     live_router,
     licences_router,
+    licence_pdf_router,
     verification_router,
     memberships_router,
     documents_router,
@@ -80,7 +84,10 @@ def create_app() -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
         docs=None,
     )
-    app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=4)
+    compressed_types = (*DEFAULT_EXCLUDED_CONTENT_TYPES, PDF_MEDIA_TYPE)
+    app.add_middleware(
+        GZipMiddleware, minimum_size=4096, compresslevel=4, exclude_content_types=compressed_types
+    )
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(AccessLogMiddleware)
     app.add_middleware(CorrelationIdMiddleware)

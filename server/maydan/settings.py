@@ -77,7 +77,7 @@ class DatabaseSettings(BaseSettings):
 
     @classmethod
     def load(cls) -> Self:
-        """Read the environment, or exit with a message that names each variable at fault."""
+        """Read the environment, or exit with a message that names each missing or invalid variable."""
         try:
             return cls()
         except SettingsError as error:

@@ -7,8 +7,8 @@ from celery import Celery, Task, signals
 from celery.schedules import crontab
 
 from maydan.applications.tasks import send_expiry_reminders
+from maydan.core.correlation import correlation_id_variable
 from maydan.core.logs import LOGGING_CONFIG
-from maydan.core.middleware import correlation_id_variable
 from maydan.core.runners import task_runner
 from maydan.core.task_queue import CORRELATION_ID_HEADER
 from maydan.notifications.tasks import requeue_due_messages

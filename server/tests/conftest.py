@@ -1,12 +1,9 @@
 """Runs the API and the fakes on loopback ports, in the tests' event loop, against a migrated database."""
 
-import asyncio
 import os
-from contextlib import asynccontextmanager
 
 import httpx2
 import pytest
-import uvicorn
 from sqlalchemy import text
 
 from dev.database import create_database_if_absent, drop_database
@@ -21,19 +18,10 @@ from maydan.core.database import Base
 from maydan.main import create_app
 from maydan.migrations import upgrade_database
 from maydan.settings import DatabaseSettings
-from tests.support import Factory, find_free_port, wait_until
+from tests.factory import Factory
+from tests.support import find_free_port, serve_app
 
 CATALOGUE_TABLES = {"departments", "services"}
-
-
-@asynccontextmanager
-async def serve_app(app, port):
-    server = uvicorn.Server(uvicorn.Config(app, port=port, log_config=None, timeout_keep_alive=600))
-    task = asyncio.create_task(server.serve())
-    await wait_until(lambda: server.started)
-    yield
-    server.should_exit = True
-    await task
 
 
 @pytest.fixture(scope="session")
@@ -67,7 +55,7 @@ async def resources(app):
         tables = [
             table for table in reversed(Base.metadata.sorted_tables) if table.name not in CATALOGUE_TABLES
         ]
-        # One statement, in the place of a round trip for each table.
+        # One statement instead of a round trip for each table.
         deletions = " ".join(f"DELETE FROM {table.name};" for table in tables)
         await session.execute(text(f"DO $$ BEGIN {deletions} END $$"))
 
@@ -118,6 +106,11 @@ async def reviewer(factory):
 @pytest.fixture
 async def editor(factory):
     return await factory.create_staff(Role.EDITOR)
+
+
+@pytest.fixture
+async def draft(factory, applicant):
+    return await factory.create_application(applicant)
 
 
 @pytest.fixture(scope="session")

@@ -1,28 +1,18 @@
-"""Arranges accounts and applications. Tests act and assert through HTTP."""
+"""Requests, commands and response readers that several test packages share."""
 
 import asyncio
 import socket
-from datetime import timedelta
-from pathlib import Path
-from uuid import UUID, uuid4
+from contextlib import asynccontextmanager
+from io import BytesIO
+from uuid import uuid4
 
-import httpx2
-from sqlalchemy import func, select, update
+import uvicorn
+from sqlalchemy import func, select
 from typer.testing import CliRunner
 
+from dev.fakes.mailbox import sent_messages
 from dev.samples import create_sample_pdf
-from dev.scenarios import advance_application, create_complete_draft, get_service
-from maydan.accounts.models import Role, User
-from maydan.accounts.sessions import create_auth_session
-from maydan.applications.models import Application, ApplicationStatus
-from maydan.catalogue.models import Department
 from maydan.cli import cli
-from maydan.core.clock import get_today
-from maydan.core.text import Language
-from maydan.licences.models import Licence
-from maydan.memberships.models import ClubMembership
-from maydan.notifications.models import OutboxMessage
-from maydan.notifications.outbox import deliver_message
 
 # Three fields (centre_name, machine_count, premises), one document (lease), a fee of 150.00.
 DEFAULT_SERVICE_CODE = "PUB-15"
@@ -51,6 +41,30 @@ def get_field_errors(response):
     return {error["field"]: error["code"] for error in response.json()["fieldErrors"]}
 
 
+async def create_draft(client, service_id, draft_id=None, values=None):
+    body = {"id": str(draft_id or uuid4()), "serviceId": str(service_id), "values": values or {}}
+    return await client.post("/applications", json=body)
+
+
+async def copy_application(client, application, draft_id=None):
+    return await client.post(f"/applications/{application['id']}/copy", json={"id": str(draft_id or uuid4())})
+
+
+async def withdraw_application(client, application):
+    path = f"/applications/{application['id']}/withdraw"
+    return await client.post(path, json={"version": application["version"]})
+
+
+async def attach_lease(client, application, document):
+    path = f"/applications/{application['id']}/documents/lease"
+    return await client.put(path, json={"sourceDocumentId": document["id"]})
+
+
+async def save_values(client, application, values):
+    body = {"version": application["version"], "values": values}
+    return await client.put(f"/applications/{application['id']}/values", json=body)
+
+
 async def submit_application(client, application):
     return await client.post(
         f"/applications/{application['id']}/submit", json={"version": application["version"]}
@@ -64,6 +78,10 @@ async def decide_application(client, application, decision, **body):
 
 async def get_application(client, application):
     return await client.get_json(f"/applications/{application['id']}")
+
+
+async def get_review(client, application):
+    return await client.get_json(f"/review/applications/{application['id']}")
 
 
 async def count_rows(session, model, *conditions):
@@ -85,106 +103,33 @@ async def start_renewal(client, licence):
     return await client.post(f"/licences/{licence['id']}/renewal", json={"id": str(uuid4())})
 
 
-async def revoke_licence(licence, reason="Issued in error."):
-    arguments = ["licence", "revoke", licence["number"], "--reason", reason]
+async def run_cli(*arguments):
     return await asyncio.to_thread(CliRunner().invoke, cli, arguments)
 
 
-class ApiClient(httpx2.AsyncClient):
-    user = None
-    refresh_token = None
-
-    async def get_json(self, path, **parameters):
-        return (await self.get(path, params=parameters)).raise_for_status().json()
+async def revoke_licence(licence, reason="Issued in error."):
+    return await run_cli("licence", "revoke", licence["number"], "--reason", reason)
 
 
-class Factory:
-    def __init__(self, resources, transport):
-        self.resources = resources
-        self.transport = transport
+@asynccontextmanager
+async def serve_app(app, port):
+    server = uvicorn.Server(uvicorn.Config(app, port=port, log_config=None, timeout_keep_alive=600))
+    task = asyncio.create_task(server.serve())
+    await wait_until(lambda: server.started)
+    yield
+    server.should_exit = True
+    await task
 
-    def create_visitor(self):
-        return ApiClient(base_url=self.resources.settings.public_url, transport=self.transport, timeout=30)
 
-    async def create_applicant(self, **column_overrides):
-        columns = {
-            "full_name": "Noora Al-Kuwari",
-            "id_number": "29063400123",
-            "mobile": "+97433123456",
-            "mobile_verified": True,
-        }
-        return await self._create_user(**columns | column_overrides)
+def encode_image(image, image_format, **options):
+    output = BytesIO()
+    image.save(output, image_format, **options)
+    return output.getvalue()
 
-    async def create_staff(self, role, department_code=None, full_name="Maryam Al-Sulaiti"):
-        async with self.resources.session_factory() as session:
-            department_id = await session.scalar(
-                select(Department.id).where(Department.code == department_code)
-            )
-        return await self._create_user(full_name=full_name, role=role, department_id=department_id)
 
-    async def authenticate_user(self, user):
-        """Return a client with a new session of `user`."""
-        async with self.resources.session_factory.begin() as session:
-            tokens = await create_auth_session(session, self.resources.settings, user)
-        client = self.create_visitor()
-        client.headers["Authorization"] = f"Bearer {tokens.access_token}"
-        client.user = user
-        client.refresh_token = tokens.refresh_token
-        return client
+def get_sent_messages(channel):
+    return [message for message in sent_messages if message.channel == channel]
 
-    async def get_service(self, service_code=DEFAULT_SERVICE_CODE):
-        async with self.resources.session_factory() as session:
-            return await get_service(session, service_code)
 
-    async def create_application(
-        self, applicant, status="draft", service_code=DEFAULT_SERVICE_CODE, **values
-    ):
-        """Return the API's JSON of a complete application. The department's first reviewer handles it."""
-        async with self.resources.session_factory() as session:
-            service = await get_service(session, service_code)
-            department = await session.get_one(Department, service.department_id)
-            if not await session.scalar(select(User.id).where(User.department_id == department.id)):
-                await self.create_staff(Role.REVIEWER, department.code)
-            application = await create_complete_draft(
-                session, self.resources.storage, applicant.user, service_code, values
-            )
-            await session.commit()
-        return await self.advance_application(applicant, {"id": str(application.id)}, status)
-
-    async def advance_application(self, applicant, application, status):
-        target = ApplicationStatus(status)
-        async with self.resources.session_factory.begin() as session:
-            row = await session.get_one(Application, UUID(application["id"]))
-            while row.status is not target:
-                await advance_application(session, row, target)
-        return await applicant.get_json(f"/applications/{row.id}")
-
-    async def create_licence(self, applicant, service_code=DEFAULT_SERVICE_CODE, days_left=None, **values):
-        """Return the API's JSON of an issued licence. `days_left` moves its term to end in that many days."""
-        application = await self.create_application(applicant, "issued", service_code, **values)
-        if days_left is not None:
-            valid_to = get_today() + timedelta(days=days_left)
-            term = {"valid_from": valid_to - timedelta(days=364), "valid_to": valid_to}
-            async with self.resources.session_factory.begin() as session:
-                for model in (Licence, ClubMembership):
-                    await session.execute(
-                        update(model).where(model.application_id == UUID(application["id"])).values(term)
-                    )
-        return await applicant.get_json(f"/licences/{application['licence']['id']}")
-
-    def list_stored_files(self):
-        return {path for path in Path(self.resources.settings.storage_url).rglob("*") if path.is_file()}
-
-    async def deliver_outbox(self):
-        """Do the worker's job for every outbox row."""
-        async with self.resources.session_factory.begin() as session:
-            for message_id in (await session.scalars(select(OutboxMessage.id))).all():
-                await deliver_message(session, self.resources, message_id)
-
-    async def _create_user(self, **column_overrides):
-        user = User(
-            **{"email": f"{uuid4().hex}@example.com", "language": Language.ENGLISH} | column_overrides
-        )
-        async with self.resources.session_factory.begin() as session:
-            session.add(user)
-        return await self.authenticate_user(user)
+def get_sent_channels():
+    return sorted(message.channel for message in sent_messages)

@@ -15,12 +15,12 @@ from pydantic import SecretStr
 from dev.environment import GATEWAY_SECRET
 from dev.fakes.pages import render_page
 from maydan.core.schemas import Schema
-from maydan.core.signatures import SIGNATURE_HEADER, create_signature, verify_signature
+from maydan.core.signatures import SIGNATURE_HEADER, sign_message, verify_signature
 from maydan.payments.gateway import CheckoutOrder, HostedPage, PaymentReport, StatusQuery
 from maydan.payments.models import PaymentStatus
 
 DELAY_SECONDS = 8
-_SECRET = SecretStr(GATEWAY_SECRET)
+SECRET = SecretStr(GATEWAY_SECRET)
 
 Outcome = Literal["pay", "fail", "pending", "delay", "pay_without_callback"]
 
@@ -45,14 +45,8 @@ class GatewayPayment:
 payments: dict[UUID, GatewayPayment] = {}
 
 
-def sign_message(message: Schema) -> tuple[bytes, dict[str, str]]:
-    """Return the body and the headers of a signed message."""
-    body = message.model_dump_json().encode()
-    return body, {"Content-Type": "application/json", SIGNATURE_HEADER: create_signature(_SECRET, body)}
-
-
 async def require_signature(request: Request) -> None:
-    if not verify_signature(_SECRET, await request.body(), request.headers.get(SIGNATURE_HEADER, "")):
+    if not verify_signature(SECRET, await request.body(), request.headers.get(SIGNATURE_HEADER, "")):
         raise HTTPException(HTTPStatus.UNAUTHORIZED)
 
 
@@ -96,7 +90,7 @@ async def _settle_payment(payment: GatewayPayment, status: PaymentStatus, delay_
     await asyncio.sleep(delay_seconds)
     if payment.status is not PaymentStatus.PAID:
         payment.status = status
-    body, headers = sign_message(payment.create_report())
+    body, headers = sign_message(SECRET, payment.create_report())
     with suppress(httpx2.TransportError):
         async with httpx2.AsyncClient() as client:
             await client.post(payment.order.callback_url, content=body, headers=headers)
@@ -109,5 +103,5 @@ def _get_payment(payment_id: UUID) -> GatewayPayment:
 
 
 def _create_signed_response(message: Schema) -> Response:
-    body, headers = sign_message(message)
+    body, headers = sign_message(SECRET, message)
     return Response(body, headers=headers)

@@ -15,6 +15,7 @@ import typer
 from dev.database import create_database_if_absent, drop_database
 from dev.environment import STATE_DIRECTORY, Ports, create_environment, get_database_url
 from dev.fakes import mailbox, payment_gateway
+from dev.faults.checks import Check, count_duplicate_messages, run_checks
 from dev.faults.components import (
     LOOPBACK_ADDRESS,
     ChildProcess,
@@ -24,7 +25,6 @@ from dev.faults.components import (
     require_free_port,
 )
 from dev.faults.scenario import apply_during_outages
-from dev.faults.verdict import Check, count_duplicate_messages, run_checks
 from maydan.core.resources import Resources, open_resources
 from maydan.migrations import upgrade_database
 from maydan.settings import Settings
@@ -55,8 +55,8 @@ def run_faults(
     finally:
         drop_database(database_url)
     for check in checks:
-        verdict = "ok" if check.is_passed else "FAILED"
-        typer.echo(f"{verdict:7}{check.name}: {check.actual_count} of {check.expected_count}")
+        result = "ok" if check.is_passed else "FAILED"
+        typer.echo(f"{result:7}{check.name}: {check.actual_count} of {check.expected_count}")
     typer.echo(f"Messages received twice: {count_duplicate_messages()}\nLogs: {state_directory}")
     raise typer.Exit(0 if all(check.is_passed for check in checks) else 1)
 

@@ -15,6 +15,7 @@ from dev.fakes import payment_gateway
 from dev.samples import create_sample_pdf, create_sample_values
 from maydan.applications.schemas import ApplicationFields
 from maydan.catalogue.models import Service
+from maydan.core.signatures import sign_message
 from maydan.payments.models import PaymentStatus
 from maydan.payments.schemas import CheckoutResponse
 
@@ -128,9 +129,8 @@ def _get_gateway_payment(response: httpx2.Response) -> payment_gateway.GatewayPa
 async def _send_callback(
     http_client: httpx2.AsyncClient, payment: payment_gateway.GatewayPayment, status: PaymentStatus
 ) -> None:
-    """The gateway does not retry, so a callback that meets a stopped API is lost too."""
-    body, headers = payment_gateway.sign_message(
-        payment.create_report().model_copy(update={"status": status})
-    )
+    """The gateway does not retry, so a callback sent while the API is stopped is lost too."""
+    report = payment.create_report().model_copy(update={"status": status})
+    body, headers = sign_message(payment_gateway.SECRET, report)
     with suppress(httpx2.TransportError):
         await http_client.post(payment.order.callback_url, content=body, headers=headers)

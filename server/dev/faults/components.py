@@ -27,7 +27,7 @@ class Component(Protocol):
 
 
 def require_free_port(port: int) -> None:
-    """Raise `OSError` if another server holds `port`, so that the run never talks to one it did not start."""
+    """Raise `OSError` if another server holds `port`, so that the run connects only to its own."""
     socket.create_server((LOOPBACK_ADDRESS, port)).close()
 
 

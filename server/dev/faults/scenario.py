@@ -10,7 +10,7 @@ import typer
 
 from dev.faults.clients import CallbackFault, Client, apply_and_pay
 from dev.faults.components import Component
-from dev.scenarios import get_service
+from dev.scenarios import get_service_by_code
 from maydan.accounts.models import Role, User
 from maydan.accounts.sessions import create_auth_session
 from maydan.catalogue.files import BUNDLED_CATALOGUE_DIRECTORY, read_catalogue
@@ -33,32 +33,32 @@ async def apply_during_outages(
     """Return when every applicant has paid and every component runs again."""
     service, access_tokens = await _create_accounts(resources, application_count)
     generator = random.Random(seed)
-    arrivals = [asyncio.Event() for _ in range(application_count)]
-    capacity = asyncio.Semaphore(CONCURRENT_APPLICANT_COUNT)
+    start_events = [asyncio.Event() for _ in range(application_count)]
+    concurrency_limit = asyncio.Semaphore(CONCURRENT_APPLICANT_COUNT)
     failure_counts: Counter[str] = Counter()
     async with (
         httpx2.AsyncClient(base_url=resources.settings.public_url, timeout=20) as http_client,
         asyncio.TaskGroup() as task_group,
     ):
         for name in FAILING_COMPONENTS:
-            task_group.create_task(_run_outages(components[name], _plan_outages(generator, arrivals)))
+            task_group.create_task(_run_outages(components[name], _plan_outages(generator, start_events)))
         clients = [Client(http_client, access_token, failure_counts) for access_token in access_tokens]
         reviewers, applicants = cycle(clients[:REVIEWER_COUNT]), clients[REVIEWER_COUNT:]
-        for arrival, applicant, fault in zip(arrivals, applicants, cycle(CallbackFault)):
-            await capacity.acquire()
-            arrival.set()
+        for start_event, applicant, fault in zip(start_events, applicants, cycle(CallbackFault)):
+            await concurrency_limit.acquire()
+            start_event.set()
             task = task_group.create_task(apply_and_pay(applicant, next(reviewers), service, fault))
-            task.add_done_callback(lambda _: capacity.release())
+            task.add_done_callback(lambda _: concurrency_limit.release())
     typer.echo(f"Failed attempts that clients repeated: {dict(failure_counts)}")
 
 
 def _plan_outages(
-    generator: random.Random, arrivals: list[asyncio.Event]
+    generator: random.Random, start_events: list[asyncio.Event]
 ) -> list[tuple[asyncio.Event, float]]:
-    """Return the starting arrival and the duration of one outage in each equal share of `arrivals`."""
+    """Return the start event and the duration of one outage in each equal range of `start_events`."""
     return [
         (
-            arrivals[int((index + generator.random()) * len(arrivals) / OUTAGES_PER_COMPONENT)],
+            start_events[int((index + generator.random()) * len(start_events) / OUTAGES_PER_COMPONENT)],
             generator.uniform(*DOWNTIME_RANGE_SECONDS),
         )
         for index in range(OUTAGES_PER_COMPONENT)
@@ -66,8 +66,8 @@ def _plan_outages(
 
 
 async def _run_outages(component: Component, outages: list[tuple[asyncio.Event, float]]) -> None:
-    for arrival, downtime_seconds in outages:
-        await arrival.wait()
+    for start_event, downtime_seconds in outages:
+        await start_event.wait()
         await component.stop()
         await asyncio.sleep(downtime_seconds)
         await component.start()
@@ -77,7 +77,7 @@ async def _create_accounts(resources: Resources, application_count: int) -> tupl
     """Return the service, and the access tokens of the reviewers followed by those of the applicants."""
     async with resources.session_factory.begin() as session:
         await import_catalogue(session, read_catalogue(BUNDLED_CATALOGUE_DIRECTORY))
-        service = await get_service(session, SERVICE_CODE)
+        service = await get_service_by_code(session, SERVICE_CODE)
         users = [
             User(role=Role.REVIEWER, department_id=service.department_id, language=Language.ENGLISH)
             for _ in range(REVIEWER_COUNT)

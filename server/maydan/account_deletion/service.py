@@ -7,9 +7,8 @@ from maydan.accounts.apple_relay import revoke_apple_accounts
 from maydan.accounts.locking import lock_account
 from maydan.accounts.models import AuthSession, Identity, MobileCode, StaffInvitation, User
 from maydan.accounts.staff import revoke_role
-from maydan.applications.documents import is_submitted
 from maydan.applications.models import Application, Document
-from maydan.applications.queries import get_latest_submission, is_owned_by
+from maydan.applications.queries import get_latest_submission, is_document_submitted, is_owned_by
 from maydan.applications.stored_files import delete_unused_files
 from maydan.applications.transitions import TRANSITIONS, Action, apply_transition
 from maydan.core.clock import get_now
@@ -38,7 +37,10 @@ async def _close_applications(session: AsyncSession, user: User) -> set[str]:
     applications = (await session.scalars(statement)).all()
     storage_keys = await session.scalars(
         delete(Document)
-        .where(Document.application_id.in_(select(Application.id).where(is_owned_by(user))), ~is_submitted())
+        .where(
+            Document.application_id.in_(select(Application.id).where(is_owned_by(user))),
+            ~is_document_submitted(),
+        )
         .returning(Document.storage_key)
     )
     for application in applications:

@@ -75,7 +75,6 @@ async def start_authorization(
         raise InvalidFieldsError({"client_id": FieldErrorCode.INVALID})
     if request.redirect_uri not in settings.apple.app_redirect_urls:
         raise InvalidFieldsError({"redirect_uri": FieldErrorCode.INVALID})
-    await session.execute(delete(AppleAuthorization).where(AppleAuthorization.expires_at <= get_now()))
     authorization = AppleAuthorization(
         relay_state=secrets.token_urlsafe(32),
         app_state=request.state,

@@ -8,22 +8,24 @@ from fastapi.responses import JSONResponse, RedirectResponse
 
 from maydan.accounts import apple_relay
 from maydan.accounts.apple_client import AppleTokens
-from maydan.accounts.sign_in import SIGN_IN_LIMIT
-from maydan.core.dependencies import AppResources, ClientAddress, DatabaseSession
+from maydan.accounts.rate_limits import LIMIT_SIGN_INS
+from maydan.core.dependencies import AppResources, DatabaseSession
 from maydan.core.errors import UnauthorizedError
-from maydan.core.rate_limit import enforce_rate_limit
 
 router = APIRouter(tags=["accounts"])
 
 
-@router.get("/auth/apple/authorize", response_class=RedirectResponse, status_code=HTTPStatus.FOUND)
+@router.get(
+    "/auth/apple/authorize",
+    response_class=RedirectResponse,
+    status_code=HTTPStatus.FOUND,
+    dependencies=[LIMIT_SIGN_INS],
+)
 async def authorize_with_apple(
     session: DatabaseSession,
     resources: AppResources,
-    client_address: ClientAddress,
     request: Annotated[apple_relay.AuthorizationRequest, Query()],
 ) -> str:
-    await enforce_rate_limit(session, SIGN_IN_LIMIT, client_address)
     return await apple_relay.start_authorization(session, resources.settings, request)
 
 

@@ -68,7 +68,8 @@ async def _get_key_set(http_client: httpx2.AsyncClient, jwks_url: str, max_age: 
     if cache_entry is None or get_now() - cache_entry[1] > max_age:
         try:
             response = (await http_client.get(jwks_url)).raise_for_status()
-        except httpx2.HTTPError as error:
-            raise UpstreamError("provider_unavailable", f"fetching {jwks_url} failed") from error
-        cache_entry = _key_set_cache[jwks_url] = (KeySet.import_key_set(response.json()), get_now())
+            key_set = KeySet.import_key_set(response.json())
+        except (httpx2.HTTPError, JoseError, KeyError, TypeError, ValueError) as error:
+            raise UpstreamError("provider_unavailable", f"jwks_url={jwks_url} returned no key set") from error
+        cache_entry = _key_set_cache[jwks_url] = (key_set, get_now())
     return cache_entry[0]

@@ -25,7 +25,7 @@ LOCK_DURATION = timedelta(minutes=10)
 
 ACCOUNT_SEND_LIMIT = RateLimit("mobile_code_per_account", 5, timedelta(hours=1))
 NUMBER_SEND_LIMIT = RateLimit("mobile_code_per_number", 10, timedelta(hours=1))
-# A carrier places many users behind one address.
+# Carrier-grade NAT shares one address among many users.
 ADDRESS_SEND_LIMIT = RateLimit("mobile_code_per_address", 2000, timedelta(hours=1))
 
 _SMS_TEMPLATES = {
@@ -84,7 +84,7 @@ async def _lock_attempt_counter(
     if not user.mobile:
         raise ConflictError("profile_incomplete", f"user_id={user.id} has no mobile number")
     mobile_signature = create_signature(settings.secret_key, user.mobile.encode())
-    # The no-op update locks an existing row in the same statement, so the clean-up cannot delete it between.
+    # The no-op update locks an existing row in the same statement, so the clean-up cannot delete it first.
     statement = (
         insert(MobileAttemptCounter)
         .values(mobile_signature=mobile_signature)

@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from maydan.accounts import mobile_verification, profile, sessions, sign_in
 from maydan.accounts.dependencies import AuthSessionId, CurrentApplicant, CurrentUser
-from maydan.accounts.rate_limits import LIMIT_WRITES
+from maydan.accounts.rate_limits import LIMIT_REFRESHES, LIMIT_SIGN_INS, LIMIT_WRITES
 from maydan.accounts.schemas import (
     LanguageRequest,
     MobileCodeRequest,
@@ -17,14 +17,13 @@ from maydan.accounts.schemas import (
     UserResponse,
 )
 from maydan.core.dependencies import AppResources, ClientAddress, DatabaseSession
-from maydan.core.rate_limit import enforce_rate_limit
 
 router = APIRouter(tags=["accounts"])
 
 
-@router.post("/auth/nonce")
-async def create_nonce(session: DatabaseSession, client_address: ClientAddress) -> NonceResponse:
-    return NonceResponse(nonce=await sign_in.create_nonce(session, client_address))
+@router.post("/auth/nonce", dependencies=[LIMIT_SIGN_INS])
+async def create_nonce(session: DatabaseSession) -> NonceResponse:
+    return NonceResponse(nonce=sign_in.create_nonce(session))
 
 
 @router.post("/auth/session")
@@ -34,12 +33,10 @@ async def create_session(
     return await sign_in.sign_in_user(session, resources, body)
 
 
-@router.post("/auth/refresh")
+@router.post("/auth/refresh", dependencies=[LIMIT_REFRESHES])
 async def refresh_session(
-    session: DatabaseSession, resources: AppResources, client_address: ClientAddress, body: RefreshRequest
+    session: DatabaseSession, resources: AppResources, body: RefreshRequest
 ) -> TokenPair:
-    await enforce_rate_limit(session, sign_in.REFRESH_LIMIT, client_address)
-    await session.commit()  # A refused token counts too.
     return await sessions.rotate_refresh_token(session, resources.settings, body.refresh_token)
 
 

@@ -15,20 +15,13 @@ from maydan.accounts.sessions import create_auth_session
 from maydan.accounts.staff import bind_invitation
 from maydan.core.clock import get_now
 from maydan.core.errors import UnauthorizedError
-from maydan.core.rate_limit import RateLimit, delete_expired_counters, enforce_rate_limit
 from maydan.core.resources import Resources
 from maydan.core.text import Language
 
 NONCE_LIFETIME = timedelta(minutes=15)
-# A carrier places many users behind one address.
-SIGN_IN_LIMIT = RateLimit("sign_in_per_address", 3000, timedelta(minutes=10))
-REFRESH_LIMIT = RateLimit("refresh_per_address", 3000, timedelta(minutes=1))
 
 
-async def create_nonce(session: AsyncSession, client_address: str) -> str:
-    await enforce_rate_limit(session, SIGN_IN_LIMIT, client_address)
-    await session.execute(delete(SignInNonce).where(SignInNonce.expires_at <= get_now()))
-    await delete_expired_counters(session)
+def create_nonce(session: AsyncSession) -> str:
     nonce = SignInNonce(value=secrets.token_urlsafe(32), expires_at=get_now() + NONCE_LIFETIME)
     session.add(nonce)
     return nonce.value

@@ -12,6 +12,7 @@ from maydan.catalogue.models import Department
 from maydan.core.changes import ChangeKind, publish_change
 from maydan.core.clock import get_now
 from maydan.core.errors import ConflictError, NotFoundError, UnprocessableError
+from maydan.core.text import normalize_text
 
 INVITATION_LIFETIME = timedelta(days=7)
 
@@ -28,18 +29,22 @@ async def invite_staff(
     normalized_email = parse_email(email.strip()).lower()
     if not normalized_email:
         raise UnprocessableError("invalid_invitation", f"email={email} is not an e-mail address")
+    if not normalize_text(full_name):
+        raise UnprocessableError("invalid_invitation", "name must not be blank")
     if role is Role.APPLICANT:
         raise UnprocessableError("invalid_invitation", "role must be reviewer or editor")
     if (role is Role.REVIEWER) != (department_code is not None):
-        raise UnprocessableError("invalid_invitation", "a reviewer requires a department; an editor has none")
+        raise UnprocessableError(
+            "invalid_invitation", "role=reviewer requires a department; role=editor takes none"
+        )
     existing_invitation = await session.get(StaffInvitation, normalized_email, with_for_update=True)
     if existing_invitation is not None and existing_invitation.user_id is not None:
-        raise ConflictError("already_staff", f"email={email} is already staff; remove the member first")
+        raise ConflictError("already_staff", f"email={email} is bound to a staff account; remove it first")
     department = await _get_department(session, department_code) if department_code is not None else None
     return await session.merge(
         StaffInvitation(
             email=normalized_email,
-            full_name=full_name,
+            full_name=normalize_text(full_name),
             role=role,
             department_id=department.id if department else None,
             expires_at=get_now() + INVITATION_LIFETIME,

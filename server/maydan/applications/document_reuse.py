@@ -13,34 +13,36 @@ from maydan.applications.queries import get_application, get_definition, is_owne
 from maydan.applications.schemas import DocumentResponse
 from maydan.applications.stored_files import delete_unused_files
 from maydan.catalogue.definitions import DocDef
-from maydan.catalogue.models import Service
+from maydan.catalogue.service import get_service
 from maydan.core.errors import FieldErrorCode, InvalidFieldsError, NotFoundError
 from maydan.core.storage import FileStorage
 
-MAX_OFFERS_PER_SLOT = 5
+MAX_REUSABLE_DOCUMENTS_PER_SLOT = 5
 
 
 async def list_reusable_documents(
     session: AsyncSession, user: User, service_id: UUID, application_id: UUID | None
 ) -> list[DocumentResponse]:
-    service = await session.get(Service, service_id)
-    if service is None:
-        raise NotFoundError("service", service_id)
+    service = await get_service(session, service_id)
     own_documents = select(Document).join(Application).where(is_owned_by(user))
     attached_documents = await session.scalars(own_documents.where(Application.id == application_id))
-    listed_keys = {document.storage_key for document in attached_documents}
+    seen_storage_keys = {document.storage_key for document in attached_documents}
     slots = {slot.key: slot for slot in service.required_docs}
     candidates = await session.scalars(
         own_documents.where(Document.is_current, Document.doc_key.in_(slots)).order_by(
             Document.uploaded_at.desc()
         )
     )
-    offers: dict[str, list[DocumentResponse]] = {key: [] for key in slots}
+    documents_by_slot: dict[str, list[DocumentResponse]] = {key: [] for key in slots}
     for document in candidates:
-        if document.storage_key not in listed_keys and fits_slot(document, slots[document.doc_key]):
-            listed_keys.add(document.storage_key)
-            offers[document.doc_key].append(DocumentResponse.model_validate(document))
-    return [offer for slot_offers in offers.values() for offer in slot_offers[:MAX_OFFERS_PER_SLOT]]
+        if document.storage_key not in seen_storage_keys and fits_slot(document, slots[document.doc_key]):
+            seen_storage_keys.add(document.storage_key)
+            documents_by_slot[document.doc_key].append(DocumentResponse.model_validate(document))
+    return [
+        document
+        for documents in documents_by_slot.values()
+        for document in documents[:MAX_REUSABLE_DOCUMENTS_PER_SLOT]
+    ]
 
 
 async def attach_document(

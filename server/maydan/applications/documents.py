@@ -6,13 +6,19 @@ from typing import BinaryIO
 from urllib.parse import unquote
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, any_, delete, exists, or_, select, update
+from sqlalchemy import and_, delete, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from maydan.accounts.locking import lock_account
 from maydan.accounts.models import User
-from maydan.applications.models import Application, Document, Submission
-from maydan.applications.queries import get_application, get_definition, is_owned_by, is_reviewable_by
+from maydan.applications.models import Application, Document
+from maydan.applications.queries import (
+    get_application,
+    get_definition,
+    is_document_submitted,
+    is_owned_by,
+    is_reviewable_by,
+)
 from maydan.applications.quotas import enforce_storage_quota
 from maydan.applications.stored_files import delete_unused_files
 from maydan.applications.transitions import require_editable
@@ -100,13 +106,13 @@ async def _clear_slot(session: AsyncSession, user: User, application_id: UUID, d
     application = await get_application(session, application_id, is_owned_by(user), lock=True)
     require_editable(application)
     application.updated_at = get_now()
-    in_slot = and_(
+    is_in_slot = and_(
         Document.application_id == application_id, Document.doc_key == doc_key, Document.is_current
     )
     deleted_keys = await session.scalars(
-        delete(Document).where(in_slot, ~is_submitted()).returning(Document.storage_key)
+        delete(Document).where(is_in_slot, ~is_document_submitted()).returning(Document.storage_key)
     )
-    await session.execute(update(Document).where(in_slot).values(is_current=False))
+    await session.execute(update(Document).where(is_in_slot).values(is_current=False))
     return deleted_keys.all()
 
 
@@ -116,18 +122,13 @@ async def get_document(session: AsyncSession, user: User, document_id: UUID) -> 
         select(Document)
         .join(Application)
         .where(
-            Document.id == document_id, or_(is_owned_by(user), and_(is_reviewable_by(user), is_submitted()))
+            Document.id == document_id,
+            or_(is_owned_by(user), and_(is_reviewable_by(user), is_document_submitted())),
         )
     )
     if document is None:
         raise NotFoundError("document", document_id)
     return document
-
-
-def is_submitted() -> ColumnElement[bool]:
-    return exists().where(
-        Submission.application_id == Document.application_id, Document.id == any_(Submission.document_ids)
-    )
 
 
 def _normalize_file_name(file_name: str, mime: MimeType) -> str:

@@ -28,13 +28,17 @@ _ID_NUMBER_LABELS = {
 async def issue_licence(session: AsyncSession, application: Application) -> None:
     definition = await get_definition(session, application)
     if definition.kind is not ServiceKind.MEMBERSHIP:
-        previous = await get_renewed_licence(session, application)
-        previous_valid_to = previous.valid_to if previous and previous.revoked_at is None else None
+        renewed_licence = await get_renewed_licence(session, application)
+        previous_valid_to = (
+            renewed_licence.valid_to if renewed_licence and renewed_licence.revoked_at is None else None
+        )
         session.add(await _create_licence(session, application, definition, previous_valid_to))
         return
     form = MembershipForm.model_validate(application.values)
-    latest = await memberships.lock_latest_membership(session, application.applicant_id, form)
-    licence = await _create_licence(session, application, definition, latest.valid_to if latest else None)
+    latest_membership = await memberships.lock_latest_membership(session, application.applicant_id, form)
+    licence = await _create_licence(
+        session, application, definition, latest_membership.valid_to if latest_membership else None
+    )
     licence.holder_name, licence.holder_birth_date = form.member_name, form.birth_date
     licence.particulars = _describe_values(definition, application, excluded_key="member_name")
     session.add(licence)

@@ -35,7 +35,7 @@ class _LicenceRow(LicenceFields):
     renewal_status: ApplicationStatus | None
 
 
-_SOONEST_EXPIRY_FIRST = Keyset(Licence.expiry_sort_key, Licence.id, "ascending")
+_EARLIEST_EXPIRY_FIRST = Keyset(Licence.expiry_sort_key, Licence.id, "ascending")
 _issued_application = aliased(Application)
 _SELECT_ROWS = (
     select(
@@ -62,7 +62,7 @@ async def list_licences(
     if licence_filter is not LicenceFilter.ALL:
         is_current = and_(Licence.revoked_at.is_(None), Licence.expiry_sort_key >= get_today())
         statement = statement.where(is_current if licence_filter is LicenceFilter.CURRENT else ~is_current)
-    page = await PageQuery(_SOONEST_EXPIRY_FIRST, statement, _LicenceRow).fetch_page(session, page_request)
+    page = await PageQuery(_EARLIEST_EXPIRY_FIRST, statement, _LicenceRow).fetch_page(session, page_request)
     return Page(items=[_describe_row(row) for row in page.items], next_cursor=page.next_cursor)
 
 

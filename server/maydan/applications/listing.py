@@ -28,12 +28,15 @@ SUMMARY_COLUMNS = (
     *(Application.__table__.columns[name] for name in ApplicationFields.model_fields),
     Service.name_ar.label("service_name_ar"),
     Service.name_en.label("service_name_en"),
-    case((Service.kind == ServiceKind.MEMBERSHIP, Application.values["member_name"].as_string())).label(
-        "member_name"
-    ),
 )
 _SELECT_SUMMARIES = (
-    select(*SUMMARY_COLUMNS, Licence.valid_to.label("licence_valid_to"))
+    select(
+        *SUMMARY_COLUMNS,
+        case((Service.kind == ServiceKind.MEMBERSHIP, Application.values["member_name"].as_string())).label(
+            "member_name"
+        ),
+        Licence.valid_to.label("licence_valid_to"),
+    )
     .join_from(Application, Service)
     .outerjoin(Licence, Licence.application_id == Application.id)
 )

@@ -1,9 +1,8 @@
-"""Drafts that start from an earlier application: a renewal, or a second attempt."""
+"""Drafts that start from an earlier application: a renewal, or a copy of a closed one."""
 
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from maydan.accounts.locking import lock_account
@@ -11,14 +10,13 @@ from maydan.accounts.models import User
 from maydan.applications.document_reuse import copy_documents
 from maydan.applications.models import Application, ApplicationStatus
 from maydan.applications.queries import get_application, is_owned_by
-from maydan.applications.quotas import enforce_draft_quota
 from maydan.applications.renewal_rules import CLOSED_STATUSES, is_renewal_of, require_renewable
 from maydan.applications.schemas import ApplicationResponse
-from maydan.applications.service import describe_application, get_own_application
+from maydan.applications.service import describe_application, get_own_application, insert_draft
 from maydan.catalogue.definitions import ServiceKind
-from maydan.catalogue.models import Service
+from maydan.catalogue.service import get_active_service
 from maydan.core.clock import get_today
-from maydan.core.errors import ConflictError
+from maydan.core.errors import ConflictError, InvalidStatusError
 from maydan.licences.service import get_own_licence
 from maydan.licences.validity import require_renewal_window
 from maydan.memberships.models import MembershipType
@@ -42,13 +40,11 @@ async def start_renewal(
 async def copy_application(
     session: AsyncSession, user: User, application_id: UUID, draft_id: UUID
 ) -> ApplicationResponse:
-    """The copy of a renewal renews the same licence, so an open renewal is returned in its place."""
+    """The copy of a renewal renews the same licence, so an open renewal is returned instead."""
     await lock_account(session, user)
     source = await get_application(session, application_id, is_owned_by(user))
     if source.status not in CLOSED_STATUSES:
-        raise ConflictError(
-            "invalid_status", f"application_id={source.id} cannot be copied in status={source.status}"
-        )
+        raise InvalidStatusError("application", source.id, source.status, "copy")
     renewed_id = source.renewed_application_id
     if renewed_id and (renewal := await _find_open_renewal(session, renewed_id)):
         return await describe_application(session, renewal)
@@ -69,25 +65,10 @@ async def _find_open_renewal(session: AsyncSession, renewed_id: UUID) -> Applica
 async def _create_prefilled_draft(
     session: AsyncSession, user: User, source: Application, draft_id: UUID, renewed_id: UUID | None
 ) -> ApplicationResponse:
-    service = await session.get_one(Service, source.service_id)
-    if not service.active:
-        raise ConflictError("service_inactive", f"service code={service.code} is inactive")
+    service = await get_active_service(session, source.service_id)
     values = dict(source.values)
     if renewed_id is not None and service.kind is ServiceKind.MEMBERSHIP:
         values["membership_type"] = MembershipType.RENEWAL.value
-    created_id = await session.scalar(
-        insert(Application)
-        .values(
-            id=draft_id,
-            applicant_id=user.id,
-            service_id=service.id,
-            values=values,
-            renewed_application_id=renewed_id,
-        )
-        .on_conflict_do_nothing()
-        .returning(Application.id)
-    )
-    if created_id is not None:
-        await enforce_draft_quota(session, user)
-        await copy_documents(session, source, created_id, service.required_docs)
+    if await insert_draft(session, user, draft_id, service.id, values, renewed_id):
+        await copy_documents(session, source, draft_id, service.required_docs)
     return await get_own_application(session, user, draft_id)

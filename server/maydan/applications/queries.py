@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, false, select
+from sqlalchemy import ColumnElement, and_, any_, exists, false, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from maydan.accounts.models import Role, User
@@ -30,6 +30,12 @@ def is_reviewable_by(user: User) -> ColumnElement[bool]:
     if user.role is not Role.REVIEWER:
         return false()
     return and_(Application.department_id == user.department_id, Application.applicant_id != user.id)
+
+
+def is_document_submitted() -> ColumnElement[bool]:
+    return exists().where(
+        Submission.application_id == Document.application_id, Document.id == any_(Submission.document_ids)
+    )
 
 
 async def get_application(

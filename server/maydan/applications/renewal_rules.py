@@ -56,8 +56,8 @@ async def check_renewal_rules(
 
 async def _link_membership(session: AsyncSession, application: Application, form: MembershipForm) -> None:
     """The form's club and member decide which membership is renewed, however the draft was started."""
-    latest = await memberships.lock_latest_membership(session, application.applicant_id, form)
-    memberships.require_eligibility(form, latest)
+    latest_membership = await memberships.lock_latest_membership(session, application.applicant_id, form)
+    memberships.require_eligibility(form, latest_membership)
     pending_id = await session.scalar(
         select(Application.id).where(
             Application.applicant_id == application.applicant_id,
@@ -73,11 +73,11 @@ async def _link_membership(session: AsyncSession, application: Application, form
             f"application_id={pending_id} is pending for the same club and member",
             details={"applicationId": str(pending_id)},
         )
-    if latest is not None:
+    if latest_membership is not None:
         # Any other application with this link is a draft, is revoked, or names another club or member now.
         await session.execute(
             update(Application)
-            .where(is_renewal_of(latest.application_id), Application.id != application.id)
+            .where(is_renewal_of(latest_membership.application_id), Application.id != application.id)
             .values(renewed_application_id=None)
         )
-    application.renewed_application_id = latest.application_id if latest else None
+    application.renewed_application_id = latest_membership.application_id if latest_membership else None

@@ -6,7 +6,6 @@ from fastapi import APIRouter, Query
 from maydan.accounts.dependencies import CurrentApplicant, CurrentUser
 from maydan.accounts.rate_limits import LIMIT_WRITES
 from maydan.applications import listing, prefilled_drafts, service, submission
-from maydan.applications.licences_router import router as licences_router
 from maydan.applications.schemas import (
     ActionCounts,
     ApplicationFilter,
@@ -21,7 +20,6 @@ from maydan.core.dependencies import DatabaseSession
 from maydan.core.pagination import Page, PageParameters
 
 router = APIRouter(tags=["applications"])
-router.include_router(licences_router)
 
 
 @router.get("/applications")

@@ -20,8 +20,8 @@ from maydan.applications.transitions import (
     require_editable,
     require_version,
 )
-from maydan.catalogue.models import Service
-from maydan.core.errors import NotFoundError
+from maydan.catalogue.service import get_service
+from maydan.catalogue.values import FormValues
 from maydan.licences.models import Licence
 from maydan.licences.schemas import LicenceSummary
 
@@ -48,20 +48,37 @@ async def create_draft(
     session: AsyncSession, user: User, request: CreateApplicationRequest
 ) -> ApplicationResponse:
     """Create the draft. If `request.id` exists already, return that application unchanged."""
-    if await session.get(Service, request.service_id) is None:
-        raise NotFoundError("service", request.service_id)
-    columns = {
-        "id": request.id,
-        "applicant_id": user.id,
-        "service_id": request.service_id,
-        "values": request.values,
-    }
+    service = await get_service(session, request.service_id)
     await lock_account(session, user)
-    if await session.scalar(
-        insert(Application).values(columns).on_conflict_do_nothing().returning(Application.id)
-    ):
-        await enforce_draft_quota(session, user)
+    await insert_draft(session, user, request.id, service.id, request.values)
     return await get_own_application(session, user, request.id)
+
+
+async def insert_draft(
+    session: AsyncSession,
+    user: User,
+    draft_id: UUID,
+    service_id: UUID,
+    values: FormValues,
+    renewed_application_id: UUID | None = None,
+) -> bool:
+    """Return False if `draft_id` exists already. Call it under the account lock."""
+    inserted_id = await session.scalar(
+        insert(Application)
+        .values(
+            id=draft_id,
+            applicant_id=user.id,
+            service_id=service_id,
+            values=values,
+            renewed_application_id=renewed_application_id,
+        )
+        .on_conflict_do_nothing()
+        .returning(Application.id)
+    )
+    if inserted_id is None:
+        return False
+    await enforce_draft_quota(session, user)
+    return True
 
 
 async def update_values(

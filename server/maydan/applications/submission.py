@@ -17,7 +17,7 @@ from maydan.applications.search import create_search_text
 from maydan.applications.service import describe_application
 from maydan.applications.transitions import Action, apply_transition, require_editable, require_version
 from maydan.catalogue.definitions import ServiceDefinition
-from maydan.catalogue.models import Service
+from maydan.catalogue.service import get_active_service
 from maydan.catalogue.values import FormValues, validate_values
 from maydan.core.calendar import add_working_days
 from maydan.core.clock import get_now, get_today
@@ -36,7 +36,7 @@ async def submit_application(
     require_version(application, version)
     require_editable(application)
     if not (user.profile_complete and user.mobile_verified):
-        raise ConflictError("profile_incomplete", f"user_id={user.id} needs a profile and a verified mobile")
+        raise ConflictError("profile_incomplete", f"user_id={user.id} has no complete, verified profile")
 
     definition = await get_definition(session, application)
     values, document_ids = await _validate_content(session, application, definition)
@@ -74,7 +74,7 @@ async def _is_version_submitted(session: AsyncSession, application: Application,
 async def _validate_content(
     session: AsyncSession, application: Application, definition: ServiceDefinition
 ) -> tuple[FormValues, list[UUID]]:
-    """Return the normalized values and the ids of the documents that `definition` asks for."""
+    """Return the normalized values and the ids of the documents that `definition` declares."""
     values, value_error_codes = validate_values(definition.fields, application.values)
     error_codes = {f"values.{path}": code for path, code in value_error_codes.items()}
     documents = {
@@ -99,9 +99,7 @@ async def _register_application(
     session: AsyncSession, application: Application, definition: ServiceDefinition
 ) -> None:
     """Set what the first submission fixes: reference, queue position, department and definition."""
-    service = await session.get_one(Service, application.service_id)
-    if not service.active:
-        raise ConflictError("service_inactive", f"service code={service.code} is inactive")
+    service = await get_active_service(session, application.service_id)
     application.reference = await allocate_reference(session)
     application.submitted_at = get_now()
     application.department_id = service.department_id

@@ -10,7 +10,7 @@ from maydan.applications.issuance import issue_licence
 from maydan.applications.models import Application, ApplicationStatus, LocalizedText, StatusEvent
 from maydan.applications.queries import get_definition
 from maydan.core.clock import get_now
-from maydan.core.errors import ConflictError
+from maydan.core.errors import InvalidStatusError, VersionConflictError
 from maydan.notifications.changes import publish_application_change
 from maydan.notifications.messages import create_status_messages
 from maydan.notifications.models import NotificationKind
@@ -55,19 +55,12 @@ _NOTIFICATION_KINDS = {
 
 def require_version(application: Application, version: int) -> None:
     if version != application.version:
-        raise ConflictError(
-            "version_conflict",
-            f"version {version} does not match current version {application.version} "
-            f"of application_id={application.id}",
-        )
+        raise VersionConflictError("application", application.id, version, application.version)
 
 
 def require_editable(application: Application) -> None:
     if application.status not in EDITABLE_STATUSES:
-        raise ConflictError(
-            "invalid_status",
-            f"application_id={application.id} is not editable in status={application.status}",
-        )
+        raise InvalidStatusError("application", application.id, application.status, "edit")
 
 
 def increment_version(application: Application) -> None:
@@ -86,10 +79,7 @@ async def apply_transition(
     from_status = application.status
     to_status = TRANSITIONS.get((from_status, action))
     if to_status is None:
-        raise ConflictError(
-            "invalid_status",
-            f"action={action} is not allowed in status={from_status} of application_id={application.id}",
-        )
+        raise InvalidStatusError("application", application.id, from_status, action)
     application.status = to_status
     increment_version(application)
     session.add(

@@ -1,4 +1,4 @@
-"""What a service asks for. These schemas validate the catalogue files and drive the app's form."""
+"""Service definitions. These schemas validate the catalogue files and drive the app's form."""
 
 from decimal import Decimal
 from enum import StrEnum

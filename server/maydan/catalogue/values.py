@@ -18,8 +18,8 @@ TypedValue = Annotated[
 FormValues = dict[Key, TypedValue | dict[Key, TypedValue]]
 FieldErrorCodes = dict[str, FieldErrorCode]
 
-_INTEGER = re.compile(r"-?[0-9]{1,18}")
-_ISO_DATE = re.compile(r"[0-9]{4}-[0-9]{2}-[0-9]{2}")
+_INTEGER_PATTERN = re.compile(r"-?[0-9]{1,18}")
+_ISO_DATE_PATTERN = re.compile(r"[0-9]{4}-[0-9]{2}-[0-9]{2}")
 
 
 class _InvalidValueError(Exception):
@@ -73,31 +73,31 @@ def _parse_scalar(field: FieldDef, text: str) -> str:
         case FieldType.DATE:
             return _parse_date(field, normalize_digits(text))
         case FieldType.SELECT:
-            _require(any(option.key == text for option in field.options), FieldErrorCode.INVALID)
+            _require_condition(any(option.key == text for option in field.options), FieldErrorCode.INVALID)
         case _:
             if field.pattern is not None:
                 text = normalize_digits(text)
-                _require(field.pattern.fullmatch(text) is not None, FieldErrorCode.INVALID)
-            _require(len(text) <= field.max_length, FieldErrorCode.TOO_LONG)
+                _require_condition(field.pattern.fullmatch(text) is not None, FieldErrorCode.INVALID)
+            _require_condition(len(text) <= field.max_length, FieldErrorCode.TOO_LONG)
     return text
 
 
 def _parse_number(field: FieldDef, text: str) -> str:
-    _require(_INTEGER.fullmatch(text) is not None, FieldErrorCode.INVALID)
-    _require(field.minimum <= int(text) <= field.maximum, FieldErrorCode.OUT_OF_RANGE)
+    _require_condition(_INTEGER_PATTERN.fullmatch(text) is not None, FieldErrorCode.INVALID)
+    _require_condition(field.minimum <= int(text) <= field.maximum, FieldErrorCode.OUT_OF_RANGE)
     return str(int(text))
 
 
 def _parse_date(field: FieldDef, text: str) -> str:
-    _require(_ISO_DATE.fullmatch(text) is not None, FieldErrorCode.INVALID)
+    _require_condition(_ISO_DATE_PATTERN.fullmatch(text) is not None, FieldErrorCode.INVALID)
     try:
         value = date.fromisoformat(text)
     except ValueError as error:
         raise _InvalidValueError(FieldErrorCode.INVALID) from error
-    _require(not (field.not_in_future and value > get_today()), FieldErrorCode.OUT_OF_RANGE)
+    _require_condition(not (field.not_in_future and value > get_today()), FieldErrorCode.OUT_OF_RANGE)
     return value.isoformat()
 
 
-def _require(condition: bool, code: FieldErrorCode) -> None:
+def _require_condition(condition: bool, code: FieldErrorCode) -> None:
     if not condition:
         raise _InvalidValueError(code)

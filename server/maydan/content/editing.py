@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from maydan.content.models import ContentImage, ContentItem, Event
 from maydan.content.schemas import ContentRequest, EventRequest
 from maydan.content.service import Item, get_item
-from maydan.core.errors import ConflictError, FieldErrorCode, InvalidFieldsError
+from maydan.core.errors import FieldErrorCode, InvalidFieldsError, VersionConflictError
 
 
 async def save_item(session: AsyncSession, model: type[Item], item_id: UUID, request: ContentRequest) -> Item:
@@ -43,7 +43,4 @@ async def delete_item(session: AsyncSession, model: type[Item], item_id: UUID, v
 
 def _require_version(item: ContentItem, version: int | None) -> None:
     if version != item.version:
-        raise ConflictError(
-            "version_conflict",
-            f"version {version} does not match current version {item.version} of item_id={item.id}",
-        )
+        raise VersionConflictError("item", item.id, version, item.version)

@@ -11,8 +11,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from maydan.content.models import ContentImage
 from maydan.content.schemas import ImageResponse, ImageSize, get_image_url
 from maydan.core.errors import NotFoundError
+from maydan.core.images import decode_image, run_on_image_thread
 from maydan.core.storage import FileStorage
-from maydan.core.uploads import decode_image
 
 DETAIL_MAX_SIDE_PIXELS = 1280
 LIST_MAX_SIDE_PIXELS = 720
@@ -20,7 +20,7 @@ _JPEG_QUALITY = 85
 
 
 async def store_image(session: AsyncSession, storage: FileStorage, source: BinaryIO) -> ImageResponse:
-    detail_file, list_file = await to_thread.run_sync(_resize_image, source)
+    detail_file, list_file = await run_on_image_thread(lambda: _resize_image(source))
     image = ContentImage(
         detail_storage_key=await storage.store_file("images", detail_file),
         list_storage_key=await storage.store_file("images", list_file),

@@ -7,7 +7,7 @@ from itertools import accumulate
 
 from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
-from starlette.types import Message, Receive, Scope
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 MAX_BODY_BYTES = 256 * 1024
 MAX_UPLOAD_BODY_BYTES = 10 * 1024 * 1024 + 64 * 1024
@@ -15,7 +15,7 @@ MAX_JSON_DEPTH = 16
 BODY_IDLE_TIMEOUT_SECONDS = 20
 _MAX_BYTES_KEY = "maydan.max_body_bytes"
 # A string, or a run outside strings that holds no bracket. An unterminated string matches too.
-_NON_BRACKET_TOKEN = re.compile(rb'"(?:[^"\\]|\\.?)*+"?|[^"\[\]{}]+', re.DOTALL)
+_NON_BRACKET_PATTERN = re.compile(rb'"(?:[^"\\]|\\.?)*+"?|[^"\[\]{}]+', re.DOTALL)
 
 
 def allow_upload_body(scope: Scope) -> None:
@@ -23,7 +23,19 @@ def allow_upload_body(scope: Scope) -> None:
     scope[_MAX_BYTES_KEY] = MAX_UPLOAD_BODY_BYTES
 
 
-class LimitedBodyReceiver:
+class BodyLimitMiddleware:
+    """Counts the body while it streams. Starlette's own limit answers outside the API's error shape."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        await self.app(
+            scope, _LimitedBodyReceiver(scope, receive) if scope["type"] == "http" else receive, send
+        )
+
+
+class _LimitedBodyReceiver:
     """An ASGI `receive`. It raises `HTTPException`, which FastAPI's body parsing passes on unchanged."""
 
     def __init__(self, scope: Scope, receive: Receive) -> None:
@@ -64,6 +76,6 @@ class LimitedBodyReceiver:
 
 
 def _require_json_depth(body: bytes) -> None:
-    depths = accumulate(1 if bracket in b"[{" else -1 for bracket in _NON_BRACKET_TOKEN.sub(b"", body))
+    depths = accumulate(1 if bracket in b"[{" else -1 for bracket in _NON_BRACKET_PATTERN.sub(b"", body))
     if any(depth > MAX_JSON_DEPTH for depth in depths):
         raise HTTPException(HTTPStatus.BAD_REQUEST, f"JSON is nested deeper than {MAX_JSON_DEPTH} levels")

@@ -62,7 +62,7 @@ class ResponseCache:
 
 
 def create_conditional_response(request: Request, body: Schema) -> Response:
-    """Answer 304 when the client already holds `body`."""
+    """Respond with 304 if `If-None-Match` equals the ETag of `body`."""
     json_body = body.model_dump_json().encode()
     return _create_response(request, _create_etag(json_body), json_body)
 

@@ -37,7 +37,7 @@ class Change(Schema):
     audience_ids: list[UUID]
 
 
-# None stands for changes that were lost: the subscriber must read its state again.
+# None marks lost changes: the subscriber must read its state again.
 ChangeQueue = asyncio.Queue[Change | None]
 
 

@@ -10,8 +10,8 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 from starlette.requests import ClientDisconnect
 
-from maydan.core.errors import ApiError, FieldError, FieldErrorCode, InvalidFieldsError, TooManyRequestsError
-from maydan.core.middleware import correlation_id_variable
+from maydan.core.correlation import correlation_id_variable
+from maydan.core.errors import ApiError, FieldError, FieldErrorCode, InvalidFieldsError
 from maydan.core.schemas import Schema
 
 logger = logging.getLogger(__name__)
@@ -50,16 +50,13 @@ def _create_response(status_code: int, error: ApiError) -> JSONResponse:
     )
     log_level = logging.ERROR if status_code >= HTTPStatus.INTERNAL_SERVER_ERROR else logging.INFO
     logger.log(log_level, "status=%s code=%s correlation_id=%s", status_code, body.code, body.correlation_id)
-    return JSONResponse(body.model_dump(mode="json"), status_code)
+    return JSONResponse(body.model_dump(mode="json"), status_code, error.headers)
 
 
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
-        response = _create_response(error.status_code, error)
-        if isinstance(error, TooManyRequestsError):
-            response.headers["Retry-After"] = str(error.details["retryAfterSeconds"])
-        return response
+        return _create_response(error.status_code, error)
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:
@@ -83,7 +80,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(PoolTimeoutError)
     async def handle_pool_timeout(_request: Request, _error: PoolTimeoutError) -> JSONResponse:
-        error = ApiError("server_busy", "no database connection became free in time")
+        error = ApiError("server_busy", "timed out waiting for a pooled database connection")
         return _create_response(HTTPStatus.SERVICE_UNAVAILABLE, error)
 
     @app.exception_handler(Exception)

@@ -34,6 +34,7 @@ class ApiError(Exception):
         self.code = code
         self.field_errors = list(field_errors)
         self.details = details or {}
+        self.headers: dict[str, str] = {}
 
 
 class UnauthorizedError(ApiError):
@@ -57,6 +58,25 @@ class ConflictError(ApiError):
     status_code = 409
 
 
+class InvalidStatusError(ConflictError):
+    def __init__(self, resource_name: str, resource_id: object, status: str, action: str) -> None:
+        super().__init__(
+            "invalid_status",
+            f"action={action} is not allowed in status={status} of {resource_name}_id={resource_id}",
+        )
+
+
+class VersionConflictError(ConflictError):
+    def __init__(
+        self, resource_name: str, resource_id: object, version: int | None, current_version: int
+    ) -> None:
+        super().__init__(
+            "version_conflict",
+            f"version {version} does not match current version {current_version} "
+            f"of {resource_name}_id={resource_id}",
+        )
+
+
 class UnprocessableError(ApiError):
     status_code = 422
 
@@ -75,6 +95,7 @@ class TooManyRequestsError(ApiError):
 
     def __init__(self, code: str, message: str, retry_after_seconds: int) -> None:
         super().__init__(code, message, details={"retryAfterSeconds": retry_after_seconds})
+        self.headers["Retry-After"] = str(retry_after_seconds)
 
 
 class UpstreamError(ApiError):

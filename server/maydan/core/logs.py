@@ -9,7 +9,7 @@ from http import HTTPStatus
 
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from maydan.core.middleware import correlation_id_variable
+from maydan.core.correlation import correlation_id_variable
 
 logger = logging.getLogger(__name__)
 

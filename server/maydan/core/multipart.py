@@ -32,7 +32,7 @@ class Upload:
 async def read_upload(request: Request) -> AsyncIterator[Upload]:
     """Spool the part named `file` to a temporary file, which is deleted on exit."""
     allow_upload_body(request.scope)
-    async with _pace_body(request).form(max_files=1, max_fields=_MAX_FIELD_COUNT) as form:
+    async with _throttle_body(request).form(max_files=1, max_fields=_MAX_FIELD_COUNT) as form:
         file = form.get("file")
         if not isinstance(file, UploadFile):
             raise InvalidFieldsError({"file": FieldErrorCode.REQUIRED})
@@ -40,10 +40,10 @@ async def read_upload(request: Request) -> AsyncIterator[Upload]:
         yield Upload(file.filename or "", file.file, fields)
 
 
-def _pace_body(request: Request) -> Request:
+def _throttle_body(request: Request) -> Request:
     """Release at most one upload chunk per event loop iteration, across all uploads.
 
-    Chunks are parsed on the event loop. Unpaced, each step of another request waits for a chunk of every
+    Chunks are parsed on the event loop. Unthrottled, each step of another request waits for a chunk of every
     upload. The lock is not held while waiting for the network, so a slow client delays nobody.
     """
 

@@ -1,8 +1,8 @@
-"""HMAC-SHA256, for gateway messages and for stored one-time codes."""
+"""HMAC-SHA256, for gateway messages, stored one-time codes and derived tokens."""
 
 import hmac
 
-from pydantic import SecretStr
+from pydantic import BaseModel, SecretStr
 
 SIGNATURE_HEADER = "X-Signature"
 
@@ -13,3 +13,9 @@ def create_signature(secret: SecretStr, payload: bytes) -> str:
 
 def verify_signature(secret: SecretStr, payload: bytes, signature: str) -> bool:
     return hmac.compare_digest(create_signature(secret, payload).encode(), signature.encode())
+
+
+def sign_message(secret: SecretStr, message: BaseModel) -> tuple[bytes, dict[str, str]]:
+    """Return the JSON body and the headers of a gateway message."""
+    body = message.model_dump_json().encode()
+    return body, {"Content-Type": "application/json", SIGNATURE_HEADER: create_signature(secret, body)}

@@ -9,7 +9,7 @@ from celery import Celery
 from sqlalchemy import event
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from maydan.core.middleware import correlation_id_variable
+from maydan.core.correlation import correlation_id_variable
 
 logger = logging.getLogger(__name__)
 

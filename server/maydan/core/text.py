@@ -6,7 +6,7 @@ from enum import StrEnum
 _DIGIT_TRANSLATION = str.maketrans("٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹٫٬", "01234567890123456789.,")
 _DIRECTION_MARKS = re.compile("[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]")
 _CONTROL_CHARACTERS = re.compile("[\x00-\x08\x0b-\x1f\x7f\ud800-\udfff]")
-_GROUPED_NUMBER = re.compile(r"[0-9]{1,3}(,[0-9]{3})+(\.[0-9]+)?")
+_GROUPED_NUMBER_PATTERN = re.compile(r"[0-9]{1,3}(,[0-9]{3})+(\.[0-9]+)?")
 
 
 class Language(StrEnum):
@@ -32,7 +32,7 @@ def normalize_digits(text: str) -> str:
 def normalize_number(text: str) -> str:
     """Apply `normalize_digits` and remove thousands separators. An ambiguous `1,5` stays unchanged."""
     number = normalize_digits(text)
-    return number.replace(",", "") if _GROUPED_NUMBER.fullmatch(number) else number
+    return number.replace(",", "") if _GROUPED_NUMBER_PATTERN.fullmatch(number) else number
 
 
 def isolate_left_to_right(text: str) -> str:

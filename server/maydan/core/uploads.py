@@ -4,25 +4,19 @@ import asyncio
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from io import SEEK_END, BytesIO
-from math import ceil
 from typing import BinaryIO, Literal
 
-import pillow_heif
-from PIL import Image, ImageOps, UnidentifiedImageError
+from PIL import Image
 from pypdf import PasswordType, PdfReader
 
 from maydan.core.errors import UnprocessableError
+from maydan.core.images import decode_image, run_on_image_thread
 
-pillow_heif.register_heif_opener()
-
-MAX_IMAGE_PIXELS = 64_000_000
-MAX_STORED_SIDE_PIXELS = 4096
 _PDF_HEADER_SEARCH_BYTES = 1024
 _JPEG_QUALITY = 88
 
-# One file of each type is inspected at a time, which bounds memory and leaves the shared threads free.
+# One PDF is inspected at a time, which bounds memory and leaves the shared threads free.
 _pdf_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="pdf_inspection")
-_image_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image_inspection")
 
 MimeType = Literal["application/pdf", "image/jpeg", "image/png"]
 
@@ -42,11 +36,10 @@ async def inspect_file(source: BinaryIO, max_bytes: int) -> InspectedFile:
     if size_bytes > max_bytes:
         raise UnprocessableError("file_too_large", f"file has {size_bytes} bytes; the limit is {max_bytes}")
     source.seek(0)
-    loop = asyncio.get_running_loop()
     if b"%PDF-" in source.read(_PDF_HEADER_SEARCH_BYTES):
-        await loop.run_in_executor(_pdf_executor, _validate_pdf, source)
+        await asyncio.get_running_loop().run_in_executor(_pdf_executor, _validate_pdf, source)
         return InspectedFile(source, "application/pdf", size_bytes)
-    return await loop.run_in_executor(_image_executor, _reencode_image, source, max_bytes)
+    return await run_on_image_thread(lambda: _reencode_image(source, max_bytes))
 
 
 def _validate_pdf(source: BinaryIO) -> None:
@@ -60,27 +53,6 @@ def _validate_pdf(source: BinaryIO) -> None:
         raise UnprocessableError("file_password_protected", "PDF requires a password")
     if page_count == 0:
         raise UnprocessableError("file_corrupt", "PDF has no pages")
-
-
-def decode_image(source: BinaryIO) -> Image.Image:
-    """Decode a JPEG, PNG or HEIC image, upright and within `MAX_STORED_SIDE_PIXELS`."""
-    pixel_error = UnprocessableError("image_too_large", f"image has more than {MAX_IMAGE_PIXELS} pixels")
-    try:
-        image = Image.open(source, formats=["JPEG", "PNG", "HEIF"])
-        if image.width * image.height > MAX_IMAGE_PIXELS:
-            raise pixel_error
-        # A JPEG is decoded at the reduced scale, so its full size is never in memory.
-        scale = ceil(max(image.size) / MAX_STORED_SIDE_PIXELS)
-        image.draft(None, (max(1, image.width // scale), max(1, image.height // scale)))
-        image.thumbnail((MAX_STORED_SIDE_PIXELS, MAX_STORED_SIDE_PIXELS), reducing_gap=None)
-        ImageOps.exif_transpose(image, in_place=True)
-    except UnidentifiedImageError as error:
-        raise UnprocessableError("file_type_not_allowed", "file is not PDF, JPEG, PNG or HEIC") from error
-    except Image.DecompressionBombError as error:
-        raise pixel_error from error
-    except (OSError, ValueError, SyntaxError, EOFError) as error:
-        raise UnprocessableError("file_corrupt", "image cannot be decoded") from error
-    return image
 
 
 def _reencode_image(source: BinaryIO, max_bytes: int) -> InspectedFile:

@@ -1,4 +1,4 @@
-"""What anyone who holds a verify code may learn about its licence."""
+"""The public details of a licence, by its verify code."""
 
 from dataclasses import dataclass
 from datetime import date, timedelta
@@ -14,7 +14,7 @@ from maydan.licences.models import Licence
 from maydan.licences.validity import LicenceState, get_licence_state
 from maydan.licences.verify_codes import normalize_verify_code
 
-# A carrier places many users behind one address, and a code has too many bits to guess at this rate.
+# Sized for carrier-grade NAT. An 80-bit code cannot be guessed at this rate.
 VERIFICATION_RATE_LIMIT = RateLimit("licence_verification", 600, timedelta(minutes=1))
 _AGE_OF_MAJORITY = relativedelta(years=18)
 

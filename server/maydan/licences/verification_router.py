@@ -1,4 +1,4 @@
-"""The public page behind a licence's QR code."""
+"""The public page that a licence's QR code links to."""
 
 from http import HTTPStatus
 
@@ -46,7 +46,7 @@ async def get_verification_result(
         verification = await verify_licence(session, client_address, code)
     except TooManyRequestsError as error:
         response = _render_page(HTTPStatus.TOO_MANY_REQUESTS, "rateLimited", code)
-        response.headers["Retry-After"] = str(error.details["retryAfterSeconds"])
+        response.headers.update(error.headers)
         return response
     if verification is None:
         return _render_page(HTTPStatus.NOT_FOUND, "unknown", code)

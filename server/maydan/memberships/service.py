@@ -41,21 +41,21 @@ async def lock_latest_membership(
     )
 
 
-def require_eligibility(form: MembershipForm, latest: ClubMembership | None) -> None:
+def require_eligibility(form: MembershipForm, latest_membership: ClubMembership | None) -> None:
     if form.membership_type is MembershipType.RENEWAL:
-        if latest is None:
+        if latest_membership is None:
             raise ConflictError(
                 "no_membership_to_renew", f"the account has no membership of this member in club={form.club}"
             )
-        require_renewal_window(latest.valid_to, get_today())
-    elif latest is not None and latest.valid_to >= get_today():
+        require_renewal_window(latest_membership.valid_to, get_today())
+    elif latest_membership is not None and latest_membership.valid_to >= get_today():
         raise ConflictError(
             "membership_exists",
-            f"membership_id={latest.id} is valid until {latest.valid_to}",
+            f"membership_id={latest_membership.id} is valid until {latest_membership.valid_to}",
             details={
-                "licenceId": str(latest.licence_id),
-                "validTo": latest.valid_to.isoformat(),
-                "opensOn": get_renewal_opening_date(latest.valid_to).isoformat(),
+                "licenceId": str(latest_membership.licence_id),
+                "validTo": latest_membership.valid_to.isoformat(),
+                "opensOn": get_renewal_opening_date(latest_membership.valid_to).isoformat(),
             },
         )
 

@@ -8,5 +8,5 @@ from maydan.core.changes import ChangeKind, publish_change
 async def publish_application_change(
     session: AsyncSession, application_id: UUID, applicant_id: UUID, department_id: UUID | None
 ) -> None:
-    """Tell the applicant and the department's reviewers, when the transaction commits."""
+    """Publish to the applicant and the department's reviewers, when the transaction commits."""
     await publish_change(session, ChangeKind.APPLICATION, application_id, applicant_id, department_id)

@@ -16,9 +16,9 @@ from maydan.core.errors import ForbiddenError, UnauthorizedError
 from maydan.core.resources import Resources
 from maydan.notifications import live_messages as messages
 from maydan.notifications.devices import has_push_device
+from maydan.notifications.inbox import count_unread
 from maydan.notifications.models import Channel, Notification
 from maydan.notifications.schemas import NotificationResponse
-from maydan.notifications.service import count_unread
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 HEARTBEAT_INTERVAL_SECONDS = 25

@@ -8,7 +8,7 @@ import httpx2
 
 from maydan.core.delivery import DeliveryError
 from maydan.core.schemas import Schema
-from maydan.core.signatures import SIGNATURE_HEADER, create_signature
+from maydan.core.signatures import sign_message
 from maydan.notifications.models import DevicePlatform
 from maydan.settings import GatewaySettings
 
@@ -44,13 +44,10 @@ class HttpPushGateway:
         self._settings = settings
 
     async def send_message(self, message: PushMessage) -> None:
-        body = message.model_dump_json().encode()
-        signature = create_signature(self._settings.secret, body)
+        body, headers = sign_message(self._settings.secret, message)
         try:
             response = await self._http_client.post(
-                f"{self._settings.url}/messages",
-                content=body,
-                headers={"Content-Type": "application/json", SIGNATURE_HEADER: signature},
+                f"{self._settings.url}/messages", content=body, headers=headers
             )
         except httpx2.TransportError as error:
             raise DeliveryError(f"push failed with {type(error).__name__}", is_retryable=True) from None

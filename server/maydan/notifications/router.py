@@ -1,13 +1,13 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter
 
-from maydan.accounts.dependencies import AuthSessionId, CurrentUser, get_current_user
+from maydan.accounts.dependencies import AuthSessionId, CurrentUser
 from maydan.accounts.rate_limits import LIMIT_WRITES
 from maydan.core.dependencies import DatabaseSession
 from maydan.core.pagination import Page, PageParameters
-from maydan.notifications import devices, service
+from maydan.notifications import devices, inbox
 from maydan.notifications.schemas import (
     DeviceRequest,
     NotificationPreferences,
@@ -22,24 +22,24 @@ router = APIRouter(tags=["notifications"])
 async def list_notifications(
     session: DatabaseSession, user: CurrentUser, page_request: PageParameters
 ) -> Page[NotificationResponse]:
-    return await service.list_notifications(session, user, page_request)
+    return await inbox.list_notifications(session, user, page_request)
 
 
 @router.post(
     "/notifications/{notification_id}/read", status_code=HTTPStatus.NO_CONTENT, dependencies=[LIMIT_WRITES]
 )
 async def mark_notification_read(session: DatabaseSession, user: CurrentUser, notification_id: UUID) -> None:
-    await service.mark_notification_read(session, user, notification_id)
+    await inbox.mark_notification_read(session, user, notification_id)
 
 
 @router.post("/notifications/read", status_code=HTTPStatus.NO_CONTENT, dependencies=[LIMIT_WRITES])
 async def mark_all_notifications_read(session: DatabaseSession, user: CurrentUser) -> None:
-    await service.mark_all_notifications_read(session, user)
+    await inbox.mark_all_notifications_read(session, user)
 
 
 @router.get("/notifications/unread-count")
 async def get_unread_count(session: DatabaseSession, user: CurrentUser) -> UnreadCountResponse:
-    return UnreadCountResponse(unread_count=await service.count_unread(session, user))
+    return UnreadCountResponse(unread_count=await inbox.count_unread(session, user))
 
 
 @router.get("/me/notification-preferences")
@@ -51,13 +51,12 @@ async def get_notification_preferences(user: CurrentUser) -> NotificationPrefere
 async def update_notification_preferences(
     user: CurrentUser, body: NotificationPreferences
 ) -> NotificationPreferences:
-    service.update_preferences(user, body)
+    user.push_enabled = body.push_enabled
+    user.expiry_reminders_enabled = body.expiry_reminders_enabled
     return body
 
 
-@router.post(
-    "/devices", status_code=HTTPStatus.NO_CONTENT, dependencies=[Depends(get_current_user), LIMIT_WRITES]
-)
+@router.post("/devices", status_code=HTTPStatus.NO_CONTENT, dependencies=[LIMIT_WRITES])
 async def register_device(
     session: DatabaseSession, auth_session_id: AuthSessionId, body: DeviceRequest
 ) -> None:

@@ -1,22 +1,18 @@
+"""Creates a notification."""
+
 from uuid import UUID
 
-from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from maydan.accounts.models import User
 from maydan.core.changes import ChangeKind, publish_change
-from maydan.core.errors import NotFoundError
-from maydan.core.pagination import Keyset, Page, PageQuery, PageRequest
 from maydan.core.resources import SETTINGS_KEY
 from maydan.core.text import Language
 from maydan.notifications.devices import list_devices
 from maydan.notifications.messages import Message
 from maydan.notifications.models import Channel, Notification, NotificationKind
 from maydan.notifications.outbox import add_outbox_message
-from maydan.notifications.schemas import NotificationPreferences, NotificationResponse
 from maydan.settings import Settings
-
-_NEWEST_FIRST = Keyset(Notification.sent_at, Notification.id, "descending")
 
 
 async def notify_user(
@@ -55,42 +51,6 @@ async def notify_user(
             session, notification.id, channel, recipient, user.language, messages[user.language]
         )
     await publish_change(session, ChangeKind.NOTIFICATION, notification.id, user.id)
-
-
-async def list_notifications(
-    session: AsyncSession, user: User, page_request: PageRequest
-) -> Page[NotificationResponse]:
-    statement = select(Notification.__table__).where(Notification.user_id == user.id)
-    return await PageQuery(_NEWEST_FIRST, statement, NotificationResponse).fetch_page(session, page_request)
-
-
-async def mark_notification_read(session: AsyncSession, user: User, notification_id: UUID) -> None:
-    updated_id = await session.scalar(
-        update(Notification)
-        .where(Notification.id == notification_id, Notification.user_id == user.id)
-        .values(read=True)
-        .returning(Notification.id)
-    )
-    if updated_id is None:
-        raise NotFoundError("notification", notification_id)
-    await publish_change(session, ChangeKind.INBOX_READ, user.id, user.id)
-
-
-async def mark_all_notifications_read(session: AsyncSession, user: User) -> None:
-    await session.execute(
-        update(Notification).where(Notification.user_id == user.id, ~Notification.read).values(read=True)
-    )
-    await publish_change(session, ChangeKind.INBOX_READ, user.id, user.id)
-
-
-async def count_unread(session: AsyncSession, user: User) -> int:
-    statement = select(func.count()).where(Notification.user_id == user.id, ~Notification.read)
-    return (await session.scalars(statement)).one()
-
-
-def update_preferences(user: User, preferences: NotificationPreferences) -> None:
-    user.push_enabled = preferences.push_enabled
-    user.expiry_reminders_enabled = preferences.expiry_reminders_enabled
 
 
 async def _list_recipients(

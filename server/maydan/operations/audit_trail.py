@@ -1,4 +1,4 @@
-"""Everything that happened to one application, in order."""
+"""One application's transitions, reassignments, payments and licence events, in chronological order."""
 
 from datetime import datetime
 from typing import NamedTuple

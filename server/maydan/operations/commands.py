@@ -6,7 +6,7 @@ import typer
 
 from maydan.core.clock import QATAR_TIME_ZONE
 from maydan.core.commands import exit_with_error, run_command
-from maydan.operations import audit_trail, reports
+from maydan.operations import audit_trail, failed_deliveries, refunds
 
 commands = typer.Typer()
 report_commands = typer.Typer(help="Print a report as CSV.", no_args_is_help=True)
@@ -20,14 +20,14 @@ def print_refunds(
     ] = None,
 ) -> None:
     """Payments that were charged and issued nothing."""
-    start = since.replace(tzinfo=QATAR_TIME_ZONE) if since else None
-    typer.echo(run_command(lambda session, _: reports.export_refunds(session, start)), nl=False)
+    start_time = since.replace(tzinfo=QATAR_TIME_ZONE) if since else None
+    typer.echo(run_command(lambda session, _: refunds.export_refunds(session, start_time)), nl=False)
 
 
 @report_commands.command("failed-deliveries")
 def print_failed_deliveries() -> None:
     """SMS, e-mail and push messages that the worker no longer retries."""
-    typer.echo(run_command(lambda session, _: reports.export_failed_deliveries(session)), nl=False)
+    typer.echo(run_command(lambda session, _: failed_deliveries.export_failed_deliveries(session)), nl=False)
 
 
 @report_commands.command("audit-trail")
@@ -44,5 +44,7 @@ def retry_deliveries(
     """Have the worker attempt failed deliveries again."""
     if bool(message_ids) == retry_all:
         exit_with_error("pass either MESSAGE_IDS or --all")
-    message_count = run_command(lambda session, _: reports.retry_deliveries(session, message_ids or None))
+    message_count = run_command(
+        lambda session, _: failed_deliveries.retry_deliveries(session, message_ids or None)
+    )
     typer.echo(f"Deliveries queued: {message_count}")

@@ -6,10 +6,18 @@ from collections.abc import Iterable, Sequence
 from datetime import datetime
 from io import StringIO
 
+from sqlalchemy import Select
+from sqlalchemy.ext.asyncio import AsyncSession
+
 from maydan.core.clock import QATAR_TIME_ZONE
 
 # A spreadsheet whose list separator is the semicolon or the tab also starts a cell after those.
-_FORMULA_START = re.compile(r"(^|[;\t\r\n])(?=[\s\"]*[=+\-@＝＋－＠])")
+_FORMULA_START_PATTERN = re.compile(r"(^|[;\t\r\n])(?=[\s\"]*[=+\-@＝＋－＠])")
+
+
+async def export_rows(session: AsyncSession, statement: Select[*tuple[object, ...]]) -> bytes:
+    result = await session.execute(statement)
+    return create_csv(result.keys(), result)
 
 
 def create_csv(column_names: Iterable[str], rows: Iterable[Sequence[object]]) -> bytes:
@@ -24,4 +32,4 @@ def create_csv(column_names: Iterable[str], rows: Iterable[Sequence[object]]) ->
 def _format_cell(value: object) -> str:
     if isinstance(value, datetime):
         return value.astimezone(QATAR_TIME_ZONE).isoformat(timespec="seconds")
-    return "" if value is None else _FORMULA_START.sub(r"\1'", str(value))
+    return "" if value is None else _FORMULA_START_PATTERN.sub(r"\1'", str(value))

@@ -11,7 +11,7 @@ from pydantic import ValidationError
 from maydan.core.errors import UnauthorizedError, UnprocessableError, UpstreamError
 from maydan.core.resources import Resources
 from maydan.core.schemas import Schema
-from maydan.core.signatures import SIGNATURE_HEADER, create_signature, verify_signature
+from maydan.core.signatures import SIGNATURE_HEADER, sign_message, verify_signature
 from maydan.core.text import Language
 from maydan.payments.models import PaymentStatus
 
@@ -81,11 +81,7 @@ class HttpPaymentGateway:
             raise UnprocessableError("invalid_callback", "body is not a payment report") from error
 
     async def _post_message(self, path: str, message: Schema) -> httpx2.Response:
-        body = message.model_dump_json().encode()
-        headers = {
-            "Content-Type": "application/json",
-            SIGNATURE_HEADER: create_signature(self._settings.secret, body),
-        }
+        body, headers = sign_message(self._settings.secret, message)
         try:
             return await self._http_client.post(self._settings.url + path, content=body, headers=headers)
         except httpx2.TransportError as error:

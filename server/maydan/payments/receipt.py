@@ -9,7 +9,7 @@ from maydan.accounts.models import User
 from maydan.applications.models import Application
 from maydan.core import pdf
 from maydan.core.clock import get_local_date
-from maydan.core.errors import ConflictError
+from maydan.core.errors import InvalidStatusError
 from maydan.core.formatting import format_amount
 from maydan.core.pdf import BilingualRow, MinistryDocument
 from maydan.core.text import Language, isolate_left_to_right
@@ -23,9 +23,7 @@ async def get_receipt_pdf(session: AsyncSession, user: User, payment_id: UUID) -
     """Return the file name and the content."""
     payment = await get_own_payment(session, user, payment_id)
     if payment.status is not PaymentStatus.PAID:
-        raise ConflictError(
-            "invalid_status", f"payment_id={payment.id} has no receipt in status={payment.status}"
-        )
+        raise InvalidStatusError("payment", payment.id, payment.status, "get_receipt")
     application = await session.get_one(Application, payment.application_id)
     await session.commit()  # Returns the connection to the pool before rendering.
     return f"receipt-{application.reference}.pdf", await pdf.run_renderer(

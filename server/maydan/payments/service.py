@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from maydan.accounts.models import User
 from maydan.applications.models import Application, ApplicationStatus
 from maydan.applications.queries import get_application, is_owned_by
-from maydan.core.errors import ConflictError, NotFoundError
+from maydan.core.errors import InvalidStatusError, NotFoundError
 from maydan.payments.gateway import CURRENCY, CheckoutOrder, PaymentGateway
 from maydan.payments.models import Payment, PaymentStatus
 from maydan.payments.schemas import CheckoutResponse, PaymentResponse
@@ -22,9 +22,7 @@ async def start_checkout(
     """Resume the application's pending payment, or create one."""
     application = await get_application(session, application_id, is_owned_by(user), lock=True)
     if application.status is not ApplicationStatus.AWAITING_PAYMENT:
-        raise ConflictError(
-            "invalid_status", f"application_id={application.id} is not payable in status={application.status}"
-        )
+        raise InvalidStatusError("application", application.id, application.status, "pay")
     assert application.reference is not None
     payment = await session.scalar(
         select(Payment).where(

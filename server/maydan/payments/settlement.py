@@ -66,13 +66,13 @@ async def reconcile_payment(session: AsyncSession, gateway: PaymentGateway, paym
 
 async def enqueue_pending_payments(session: AsyncSession) -> None:
     """Queue a status query for each payment that may yet succeed, so that a lost callback still issues."""
-    may_succeed_late = and_(
+    is_recently_failed = and_(
         Payment.status == PaymentStatus.FAILED,
         Payment.refund_reason.is_(None),
         Payment.created_at > get_now() - LATE_SUCCESS_WINDOW,
     )
     for payment_id in await session.scalars(
-        select(Payment.id).where(or_(Payment.status == PaymentStatus.PENDING, may_succeed_late))
+        select(Payment.id).where(or_(Payment.status == PaymentStatus.PENDING, is_recently_failed))
     ):
         enqueue_after_commit(session, RECONCILE_PAYMENT_TASK, payment_id)
 

@@ -7,8 +7,8 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from maydan.accounts.models import User
-from maydan.applications.corrections import index_flaggable_items
-from maydan.applications.models import Application, CorrectionFlag, FlagTarget
+from maydan.applications.corrections import FormItem, index_flaggable_items
+from maydan.applications.models import Application, CorrectionFlag
 from maydan.applications.queries import (
     get_application,
     get_definition,
@@ -30,8 +30,8 @@ from maydan.review.schemas import (
 )
 from maydan.review.service import describe_review
 
-_AMOUNT = re.compile(r"[0-9]{1,9}(\.[0-9]{1,2})?")
-_DIRHAM = Decimal("0.01")
+_AMOUNT_PATTERN = re.compile(r"[0-9]{1,9}(\.[0-9]{1,2})?")
+_AMOUNT_PRECISION = Decimal("0.01")
 
 
 async def approve_application(
@@ -95,7 +95,7 @@ async def _create_flags(
 ) -> list[CorrectionFlag]:
     """Return the flags in form order. Each must name a distinct item of the form and have a comment."""
     items = index_flaggable_items(await get_definition(session, application))
-    flags: dict[tuple[FlagTarget, str], CorrectionFlag] = {}
+    flags: dict[FormItem, CorrectionFlag] = {}
     for index, request in enumerate(requests):
         item = (request.target, request.key)
         if item not in items or item in flags:
@@ -114,6 +114,6 @@ def _require_note(request: DecisionRequest) -> None:
 
 def _parse_fee(text: str) -> Decimal:
     amount = normalize_number(text)
-    if not _AMOUNT.fullmatch(amount):
+    if not _AMOUNT_PATTERN.fullmatch(amount):
         raise InvalidFieldsError({"feeQar": FieldErrorCode.INVALID})
-    return Decimal(amount).quantize(_DIRHAM)
+    return Decimal(amount).quantize(_AMOUNT_PRECISION)

@@ -21,7 +21,7 @@ class ReplyTemplate(Entity):
 
 
 class Reassignment(Entity):
-    """Records that a reviewer took an application over from a colleague."""
+    """Records the reassignment of an application from one reviewer to another."""
 
     __tablename__ = "reassignments"
 

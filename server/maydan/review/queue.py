@@ -3,14 +3,15 @@
 from datetime import datetime, time
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, func, literal_column, or_, select, text
+from sqlalchemy import ColumnElement, bindparam, case, func, literal_column, or_, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from maydan.accounts.models import User
 from maydan.applications.listing import SUMMARY_COLUMNS
-from maydan.applications.models import Application
+from maydan.applications.models import Application, Submission
 from maydan.applications.queries import is_reviewable_by
 from maydan.applications.search import create_search_conditions
+from maydan.catalogue.definitions import ServiceKind
 from maydan.catalogue.models import Service
 from maydan.core.clock import QATAR_TIME_ZONE, get_today
 from maydan.core.pagination import Keyset, Page, PageQuery, PageRequest
@@ -21,9 +22,18 @@ _LAST_DECIDED_FIRST = Keyset(Application.decided_at, Application.id, "descending
 
 # The statuses are rendered as literals, so that a prepared statement can use the partial queue index.
 _IS_UNDECIDED = Application.status.in_([literal_column(f"'{status}'") for status in UNDECIDED_STATUSES])
+# A returned application's own values are the applicant's working copy, which reviewers never read.
+_SUBMITTED_MEMBER_NAME = (
+    select(Submission.values["member_name"].as_string())
+    .where(Submission.application_id == Application.id)
+    .order_by(Submission.application_version.desc())
+    .limit(1)
+    .scalar_subquery()
+)
 _SELECT_QUEUE_ITEMS = (
     select(
         *SUMMARY_COLUMNS,
+        case((Service.kind == ServiceKind.MEMBERSHIP, _SUBMITTED_MEMBER_NAME)).label("member_name"),
         Application.applicant_details["fullName"].as_string().label("applicant_name"),
         Application.reviewer_id,
         User.full_name.label("reviewer_name"),
@@ -49,13 +59,13 @@ def _create_page_query(queue_filter: QueueFilter, *conditions: ColumnElement[boo
     return PageQuery(_OLDEST_FIRST, statement.where(_IS_UNDECIDED), QueueItem)
 
 
-_UNSEARCHED_QUERIES = {queue_filter: _create_page_query(queue_filter) for queue_filter in QueueFilter}
+_QUERIES_WITHOUT_SEARCH = {queue_filter: _create_page_query(queue_filter) for queue_filter in QueueFilter}
 
 
 async def list_queue(
     session: AsyncSession, reviewer: User, queue_filter: QueueFilter, search: str, page_request: PageRequest
 ) -> Page[QueueItem]:
-    query = _UNSEARCHED_QUERIES[queue_filter]
+    query = _QUERIES_WITHOUT_SEARCH[queue_filter]
     if search_conditions := create_search_conditions(search):
         query = _create_page_query(queue_filter, *search_conditions)
         # A rare word needs the trigram index and a common one the ordered index, so no plan is generic.
@@ -88,7 +98,7 @@ async def count_queue(session: AsyncSession, reviewer: User) -> QueueCounts:
 
 
 async def find_next_application_id(session: AsyncSession, reviewer: User) -> UUID | None:
-    """Return the oldest undecided application that no colleague holds."""
+    """Return the oldest undecided application that is not assigned to a colleague."""
     is_available = or_(Application.reviewer_id.is_(None), Application.reviewer_id == reviewer.id)
     return await session.scalar(
         select(Application.id)

@@ -1,4 +1,4 @@
-"""A department's saved replies."""
+"""A department's reply templates."""
 
 from uuid import UUID
 

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from maydan.accounts.models import User
-from maydan.applications.corrections import describe_flags, index_content, list_changed_items
+from maydan.applications.corrections import FormItem, describe_flags, index_content, list_changed_items
 from maydan.applications.models import Application, ApplicationStatus, FlagTarget, Submission
 from maydan.applications.queries import (
     describe_content,
@@ -20,7 +20,7 @@ from maydan.applications.renewal_rules import get_renewed_licence
 from maydan.applications.schemas import DocumentResponse
 from maydan.applications.transitions import Action, apply_transition, increment_version, require_version
 from maydan.catalogue.definitions import ServiceDefinition, ServiceKind
-from maydan.core.errors import ConflictError
+from maydan.core.errors import InvalidStatusError
 from maydan.core.text import Language
 from maydan.licences.schemas import LicenceSummary
 from maydan.memberships.schemas import MembershipForm
@@ -75,7 +75,7 @@ async def get_review(session: AsyncSession, reviewer: User, application_id: UUID
 
 
 async def open_application(session: AsyncSession, reviewer: User, application_id: UUID) -> ReviewResponse:
-    """Assign an application that is Submitted, or whose reviewer was removed. Only return any other."""
+    """Assign an application that is Submitted, or whose reviewer was removed. Others are unchanged."""
     application = await get_application(session, application_id, is_reviewable_by(reviewer), lock=True)
     if application.status is ApplicationStatus.SUBMITTED:
         application.reviewer_id = reviewer.id
@@ -91,10 +91,7 @@ async def reassign_application(
     """Assign a colleague's application to `reviewer` and record it. Repeating the request changes nothing."""
     application = await get_application(session, application_id, is_reviewable_by(reviewer), lock=True)
     if application.status is not ApplicationStatus.UNDER_REVIEW:
-        raise ConflictError(
-            "invalid_status",
-            f"application_id={application.id} cannot be reassigned in status={application.status}",
-        )
+        raise InvalidStatusError("application", application.id, application.status, "reassign")
     if application.reviewer_id != reviewer.id:
         require_version(application, version)
         await _assign_reviewer(session, application, reviewer)
@@ -120,18 +117,20 @@ async def _assign_reviewer(session: AsyncSession, application: Application, revi
 async def _describe_resubmission(
     session: AsyncSession,
     definition: ServiceDefinition,
-    previous: Submission,
-    content: dict[tuple[FlagTarget, str], object],
+    previous_submission: Submission,
+    content: dict[FormItem, object],
     language: Language,
 ) -> Resubmission:
-    documents = await list_submitted_documents(session, previous)
-    changed_items = list_changed_items(definition, index_content(previous.values, documents), content)
+    documents = await list_submitted_documents(session, previous_submission)
+    changed_items = list_changed_items(
+        definition, index_content(previous_submission.values, documents), content
+    )
     previous_documents = {
         document.doc_key: DocumentResponse.model_validate(document) for document in documents
     }
     return Resubmission(
         changed_values=[
-            ValueChange(key=key, previous_value=previous.values.get(key))
+            ValueChange(key=key, previous_value=previous_submission.values.get(key))
             for target, key in changed_items
             if target is FlagTarget.FIELD
         ],
@@ -140,7 +139,7 @@ async def _describe_resubmission(
             for target, key in changed_items
             if target is FlagTarget.DOCUMENT
         ],
-        flags=describe_flags(definition, previous, changed_items, language),
+        flags=describe_flags(definition, previous_submission, changed_items, language),
     )
 
 

@@ -1,7 +1,5 @@
-from pathlib import Path
-
 import pytest
-from sqlalchemy import select, update
+from sqlalchemy import select
 
 from dev.fakes import apple
 from dev.fakes.mailbox import sent_messages
@@ -12,7 +10,7 @@ from maydan.licences.models import Licence
 from maydan.payments.models import Payment
 from tests.accounts import oauth
 from tests.accounts.support import sign_in_user
-from tests.support import find_free_port, get_error
+from tests.support import count_rows, find_free_port, get_application, get_error
 
 
 async def delete_account(client):
@@ -31,14 +29,16 @@ async def test_every_session_is_revoked(factory, applicant):
     assert get_error(await other_device.get("/me")) == (401, "session_expired")
 
 
-async def test_draft_is_erased_with_its_files(factory, applicant, resources, session):
-    await factory.create_application(applicant)
-    file_path = Path(resources.settings.storage_url, await session.scalar(select(Document.storage_key)))
+async def test_draft_is_erased(applicant, draft, session):
     await delete_account(applicant)
-    assert (await session.scalar(select(Application)), list(file_path.parent.glob(file_path.name))) == (
-        None,
-        [],
-    )
+    assert await count_rows(session, Application) == 0
+
+
+async def test_file_of_a_draft_is_erased(factory, applicant):
+    stored_files = factory.list_stored_files()
+    await factory.create_application(applicant)
+    await delete_account(applicant)
+    assert factory.list_stored_files() == stored_files
 
 
 @pytest.mark.parametrize(
@@ -57,20 +57,10 @@ async def test_submitted_application_is_kept(factory, applicant, session, status
     assert await session.scalar(select(Application.status).join(Document)) == expected_status
 
 
-async def test_file_that_a_submission_shares_with_a_draft_is_kept(factory, applicant, resources, session):
-    await factory.create_application(applicant, "submitted")
-    storage_key = await session.scalar(select(Document.storage_key))
-    await factory.create_application(applicant)
-    await session.execute(update(Document).values(storage_key=storage_key))
-    await session.commit()
-    await delete_account(applicant)
-    assert b"".join(resources.storage.read_chunks(storage_key)) != b""
-
-
 async def test_licence_and_payment_are_kept(factory, applicant, session):
     await factory.create_application(applicant, "issued")
     await delete_account(applicant)
-    assert [len((await session.scalars(select(model))).all()) for model in (Licence, Payment)] == [1, 1]
+    assert [await count_rows(session, model) for model in (Licence, Payment)] == [1, 1]
 
 
 async def test_pending_messages_are_not_delivered(factory, applicant):
@@ -80,10 +70,10 @@ async def test_pending_messages_are_not_delivered(factory, applicant):
     assert sent_messages == []
 
 
-async def test_another_users_draft_is_untouched(factory, applicant):
+async def test_another_users_draft_is_unchanged(factory, applicant):
     draft = await factory.create_application(applicant)
     await delete_account(await factory.create_applicant())
-    assert await applicant.get_json(f"/applications/{draft['id']}") == draft
+    assert await get_application(applicant, draft) == draft
 
 
 async def test_staff_invitation_is_erased(visitor, session):

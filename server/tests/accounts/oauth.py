@@ -1,4 +1,4 @@
-"""Plays the app's sign-in library and the browser that it opens."""
+"""Simulates the app's sign-in library and the browser that it opens."""
 
 import html
 import re

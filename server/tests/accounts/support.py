@@ -3,6 +3,14 @@ import re
 from dev.fakes.identity_provider import create_id_token
 from dev.fakes.mailbox import sent_messages
 
+PROFILE = {
+    "fullName": "Noora Al-Kuwari",
+    "idType": "personal",
+    "idNumber": "29063400123",
+    "mobile": "33123456",
+    "email": "noora@example.com",
+}
+
 
 async def create_sign_in_request(client, email="user@example.com", **claim_overrides):
     nonce = (await client.post("/auth/nonce")).json()["nonce"]
@@ -12,15 +20,6 @@ async def create_sign_in_request(client, email="user@example.com", **claim_overr
 
 async def sign_in_user(client, **claim_overrides):
     return await client.post("/auth/session", json=await create_sign_in_request(client, **claim_overrides))
-
-
-PROFILE = {
-    "fullName": "Noora Al-Kuwari",
-    "idType": "personal",
-    "idNumber": "29063400123",
-    "mobile": "33123456",
-    "email": "noora@example.com",
-}
 
 
 async def update_profile(client, **overrides):

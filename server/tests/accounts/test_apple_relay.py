@@ -24,7 +24,7 @@ async def test_sign_in_creates_an_account_with_the_name_from_apple(factory):
     assert (user["fullName"], user["email"]) == ("Khalid Al-Marri", oauth.EMAIL)
 
 
-async def test_name_survives_an_interrupted_first_sign_in(factory, code):
+async def test_name_is_kept_after_an_interrupted_first_sign_in(factory, code):
     user = await (await oauth.sign_in_with_apple(factory)).get_json("/me")
     assert user["fullName"] == "Khalid Al-Marri"
 

@@ -14,8 +14,8 @@ async def applicant(factory):
     return await factory.create_applicant(mobile_verified=False)
 
 
-async def submit_wrong_codes(client, count):
-    return [await verify_code(client, "wrong") for _ in range(count)]
+async def submit_wrong_codes(client, attempt_count):
+    return [await verify_code(client, "wrong") for _ in range(attempt_count)]
 
 
 async def test_code_in_arabic_digits_verifies_the_number(applicant):
@@ -41,7 +41,7 @@ async def test_code_is_bound_to_its_number(applicant):
     assert get_error(await verify_code(applicant, code)) == (422, "mobile_code_wrong")
 
 
-async def test_five_wrong_codes_lock_out_the_right_one(applicant):
+async def test_correct_code_is_refused_after_five_wrong_ones(applicant):
     code = await request_code(applicant)
     await submit_wrong_codes(applicant, 5)
     assert get_error(await verify_code(applicant, code)) == (429, "mobile_locked")

@@ -26,9 +26,8 @@ async def test_invalid_value_is_reported_on_its_field(applicant, field, value, e
 
 
 async def test_company_number_accepts_a_branch_suffix(applicant):
-    assert (await update_profile(applicant, idType="company", idNumber="١٠٤٥٢٢/2")).json()[
-        "idNumber"
-    ] == "104522/2"
+    response = await update_profile(applicant, idType="company", idNumber="١٠٤٥٢٢/2")
+    assert response.json()["idNumber"] == "104522/2"
 
 
 @pytest.mark.parametrize(("mobile", "expected"), [("3312 3456", True), ("5512 3456", False)])

@@ -1,12 +1,8 @@
-import asyncio
-
 import pytest
-from typer.testing import CliRunner
 
 from maydan.accounts.models import Role
-from maydan.cli import cli
 from tests.accounts.support import sign_in_user
-from tests.support import decide_application
+from tests.support import decide_application, get_review, run_cli
 
 pytestmark = pytest.mark.usefixtures("resources")
 
@@ -14,7 +10,7 @@ INVITE_ARGUMENTS = ("invite", "user@example.com", "--name", "Fahad", "--role", "
 
 
 async def run_staff_command(*arguments):
-    return await asyncio.to_thread(CliRunner().invoke, cli, ["staff", *arguments])
+    return await run_cli("staff", *arguments)
 
 
 async def test_list_shows_an_invited_reviewer():
@@ -27,6 +23,11 @@ async def test_list_shows_an_invited_reviewer():
 async def test_reviewer_invitation_requires_a_department():
     result = await run_staff_command(*INVITE_ARGUMENTS)
     assert (result.exit_code, "requires a department" in result.output) == (1, True)
+
+
+async def test_invitation_requires_a_name():
+    result = await run_staff_command("invite", "user@example.com", "--name", " ", "--role", "editor")
+    assert (result.exit_code, result.output) == (1, "name must not be blank\n")
 
 
 async def test_removal_takes_effect_on_an_existing_session(visitor):
@@ -63,6 +64,6 @@ async def test_removed_reviewers_application_is_listed_as_unassigned(released_ap
 @pytest.mark.parametrize("action", ["open", "reassign"])
 async def test_colleague_decides_a_removed_reviewers_application(released_application, factory, action):
     colleague = await factory.create_staff(Role.REVIEWER, "PUB")
-    review = await colleague.get_json(f"/review/applications/{released_application['id']}")
+    review = await get_review(colleague, released_application)
     review = (await decide_application(colleague, review, action)).json()
     assert (await decide_application(colleague, review, "approve")).status_code == 200

@@ -6,12 +6,7 @@ from PIL import ExifTags, Image
 from pypdf import PdfWriter
 
 from dev.samples import create_sample_pdf, create_sample_photo
-from tests.support import get_error, upload_file
-
-
-@pytest.fixture
-async def draft(factory, applicant):
-    return await factory.create_application(applicant)
+from tests.support import encode_image, get_application, get_error, upload_file
 
 
 async def download_image(client, upload_response):
@@ -29,9 +24,7 @@ def create_encrypted_pdf(user_password):
 def create_image(image_format, exif_tags=None):
     exif = Image.Exif()
     exif.update(exif_tags or {})
-    output = BytesIO()
-    Image.new("RGB", (80, 40)).save(output, image_format, exif=exif.tobytes())
-    return output.getvalue()
+    return encode_image(Image.new("RGB", (80, 40)), image_format, exif=exif.tobytes())
 
 
 @pytest.mark.parametrize(
@@ -74,35 +67,36 @@ async def test_orientation_is_applied(applicant, draft):
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
 async def test_location_metadata_is_removed(applicant, draft, image_format):
     content = create_image(image_format, {ExifTags.IFD.GPSInfo: {ExifTags.GPS.GPSLatitudeRef: "N"}})
-    assert (
-        dict((await download_image(applicant, await upload_file(applicant, draft, content))).getexif()) == {}
-    )
+    image = await download_image(applicant, await upload_file(applicant, draft, content))
+    assert dict(image.getexif()) == {}
 
 
 @pytest.mark.parametrize("file_name", ["رخصة.pdf", quote("رخصة.pdf")])
 async def test_arabic_file_name_is_kept(applicant, draft, file_name):
     document = (await upload_file(applicant, draft, create_sample_pdf(), file_name)).json()
-    assert (
-        (await applicant.get(document["fileUrl"])).headers["Content-Disposition"].endswith(quote("رخصة.pdf"))
-    )
+    response = await applicant.get(document["fileUrl"])
+    assert response.headers["Content-Disposition"].endswith(quote("رخصة.pdf"))
+
+
+async def test_pdf_is_downloaded_without_recompression(applicant, draft):
+    document = (await upload_file(applicant, draft, create_sample_pdf().ljust(100_000))).json()
+    assert "Content-Encoding" not in (await applicant.get(document["fileUrl"])).headers
 
 
 async def test_upload_replaces_the_slots_document(applicant, draft):
     document = (await upload_file(applicant, draft, create_sample_pdf())).json()
-    assert (await applicant.get_json(f"/applications/{draft['id']}"))["documents"] == [document]
+    assert (await get_application(applicant, draft))["documents"] == [document]
 
 
 async def test_failed_replacement_keeps_the_original(applicant, draft):
     await upload_file(applicant, draft, b"")
-    assert (await applicant.get_json(f"/applications/{draft['id']}"))["documents"] == draft["documents"]
+    assert (await get_application(applicant, draft))["documents"] == draft["documents"]
 
 
 async def test_submitted_application_refuses_uploads(factory, applicant):
     application = await factory.create_application(applicant, "submitted")
-    assert get_error(await upload_file(applicant, application, create_sample_pdf())) == (
-        409,
-        "invalid_status",
-    )
+    response = await upload_file(applicant, application, create_sample_pdf())
+    assert get_error(response) == (409, "invalid_status")
 
 
 async def test_reviewer_cannot_download_a_drafts_document(reviewer, draft):
@@ -137,4 +131,4 @@ async def test_malformed_multipart_body_responds_400(applicant, draft):
 
 async def test_upload_keeps_the_version(applicant, draft):
     await upload_file(applicant, draft, create_sample_pdf())
-    assert (await applicant.get_json(f"/applications/{draft['id']}"))["version"] == draft["version"]
+    assert (await get_application(applicant, draft))["version"] == draft["version"]

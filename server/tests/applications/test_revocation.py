@@ -6,7 +6,7 @@ from tests.support import get_error, revoke_licence, start_renewal, submit_appli
 
 @pytest.fixture
 async def licence(factory, applicant):
-    return await factory.create_licence(applicant, days_left=20)
+    return await factory.create_licence(applicant, remaining_days=20)
 
 
 async def test_holder_reads_the_state_and_the_reason(applicant, licence):

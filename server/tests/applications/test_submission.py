@@ -1,13 +1,18 @@
 import re
 from datetime import UTC, datetime
-from uuid import uuid4
 
 import pytest
 
-from dev.fakes.mailbox import sent_messages
 from dev.samples import create_sample_file, create_sample_values
 from maydan.catalogue.files import BUNDLED_CATALOGUE_DIRECTORY, read_catalogue
-from tests.support import get_error, get_field_errors, submit_application
+from tests.support import (
+    create_draft,
+    get_error,
+    get_field_errors,
+    get_sent_channels,
+    submit_application,
+    upload_file,
+)
 
 SERVICE_CODES = [
     service.code
@@ -20,14 +25,10 @@ SERVICE_CODES = [
 @pytest.mark.parametrize("service_code", SERVICE_CODES)
 async def test_every_service_accepts_a_valid_application(factory, applicant, service_code):
     service = await factory.get_service(service_code)
-    body = {"id": str(uuid4()), "serviceId": str(service.id), "values": create_sample_values(service.fields)}
-    draft = (await applicant.post("/applications", json=body)).json()
+    draft = (await create_draft(applicant, service.id, values=create_sample_values(service.fields))).json()
     for slot in service.required_docs:
-        await applicant.post(
-            f"/applications/{draft['id']}/documents",
-            data={"docKey": slot.key},
-            files={"file": create_sample_file(slot)},
-        )
+        file_name, content = create_sample_file(slot)
+        await upload_file(applicant, draft, content, file_name, slot.key)
     assert (await submit_application(applicant, draft)).json()["status"] == "submitted"
 
 
@@ -66,7 +67,7 @@ async def test_repeated_submit_sends_one_message_per_channel(factory, applicant)
     for _ in range(5):
         await submit_application(applicant, draft)
     await factory.deliver_outbox()
-    assert sorted(message.channel for message in sent_messages) == ["email", "sms"]
+    assert get_sent_channels() == ["email", "sms"]
 
 
 async def test_resubmission_keeps_reference_and_queue_position(factory, applicant):

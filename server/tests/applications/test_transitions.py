@@ -1,6 +1,7 @@
 import pytest
 
 from maydan.applications.models import ApplicationStatus
+from tests.support import withdraw_application
 
 WITHDRAWABLE_STATUSES = {"draft", "submitted", "returned"}
 
@@ -8,9 +9,7 @@ WITHDRAWABLE_STATUSES = {"draft", "submitted", "returned"}
 @pytest.mark.parametrize("status", ApplicationStatus)
 async def test_withdraw_is_allowed_only_in_draft_submitted_and_returned(factory, applicant, status):
     application = await factory.create_application(applicant, status)
-    response = await applicant.post(
-        f"/applications/{application['id']}/withdraw", json={"version": application["version"]}
-    )
+    response = await withdraw_application(applicant, application)
     assert response.status_code == (200 if status in WITHDRAWABLE_STATUSES else 409)
 
 

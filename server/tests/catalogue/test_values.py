@@ -55,7 +55,5 @@ def test_end_date_cannot_precede_start_date():
 
 
 def test_empty_optional_address_is_valid():
-    assert validate_values([define_field(type="address", required=False)], {"field": {"zone": ""}}) == (
-        {},
-        {},
-    )
+    fields = [define_field(type="address", required=False)]
+    assert validate_values(fields, {"field": {"zone": ""}}) == ({}, {})

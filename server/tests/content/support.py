@@ -5,6 +5,7 @@ from uuid import uuid4
 from PIL import Image
 
 from maydan.core.clock import get_now
+from tests.support import encode_image
 
 NEWS = {"titleAr": "خبر", "titleEn": "Season opens", "bodyAr": "نص", "bodyEn": "Twelve plays."}
 EVENT = {
@@ -31,9 +32,8 @@ async def save_event(client, start_day=1, end_day=2, **overrides):
 
 
 async def upload_image(client, image, image_format="PNG", **save_options):
-    content = BytesIO()
-    image.save(content, image_format, **save_options)
-    return await client.post("/images", files={"file": ("image", content.getvalue())})
+    content = encode_image(image, image_format, **save_options)
+    return await client.post("/images", files={"file": ("image", content)})
 
 
 async def download_image(client, url):

@@ -1,18 +1,14 @@
-from uuid import uuid4
-
 from sqlalchemy import update
 
 from maydan.catalogue.models import Service
-
-NEWS = {"titleAr": "خبر", "titleEn": "First", "bodyAr": "نص", "bodyEn": "Text"}
+from tests.content.support import save_news
 
 
 async def test_edit_replaces_the_cached_news_page(editor, visitor):
-    path = f"/news/{uuid4()}"
-    await editor.put(path, json=NEWS)
+    news_item = (await save_news(editor)).json()
     await visitor.get_json("/news")
-    await editor.put(path, json=NEWS | {"titleEn": "Second", "version": 1})
-    assert (await visitor.get_json("/news"))["items"][0]["titleEn"] == "Second"
+    await save_news(editor, news_item["id"], version=1, titleEn="Edited")
+    assert (await visitor.get_json("/news"))["items"][0]["titleEn"] == "Edited"
 
 
 async def test_database_write_replaces_the_cached_catalogue(visitor, session, restore_catalogue):

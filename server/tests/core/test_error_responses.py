@@ -5,12 +5,10 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from maydan.applications.models import Submission
-from tests.support import get_error, get_field_errors
+from tests.support import get_error, get_field_errors, submit_application
 
 
-async def test_failed_commit_is_never_answered_with_success(factory, applicant, monkeypatch):
-    draft = await factory.create_application(applicant)
-
+async def test_failed_commit_responds_500(applicant, draft, monkeypatch):
     commit = AsyncSession.commit
 
     async def fail_commit(session):
@@ -19,7 +17,7 @@ async def test_failed_commit_is_never_answered_with_success(factory, applicant, 
         await commit(session)
 
     monkeypatch.setattr(AsyncSession, "commit", fail_commit)
-    response = await applicant.post(f"/applications/{draft['id']}/submit", json={"version": draft["version"]})
+    response = await submit_application(applicant, draft)
     assert get_error(response) == (500, "internal_error")
 
 

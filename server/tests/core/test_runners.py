@@ -5,7 +5,7 @@ import pytest
 from sqlalchemy import func, select, update
 
 from maydan.accounts.models import User
-from maydan.core.middleware import correlation_id_variable
+from maydan.core.correlation import correlation_id_variable
 from maydan.core.runners import TaskRunner
 
 

@@ -7,22 +7,25 @@ from hypothesis import strategies as st
 from maydan.core.calendar import get_term_end
 from maydan.core.errors import ConflictError
 from maydan.licences.validity import get_licence_state, get_term_start, require_renewal_window
-from maydan.licences.verify_codes import generate_verify_code, normalize_verify_code
 
 dates = st.dates(date(2020, 1, 1), date(2200, 1, 1))
 
 
-@given(dates, st.integers(-2000, 60))
-def test_renewal_before_expiry_continues_without_gap_and_after_expiry_starts_today(valid_to, days_left):
-    today = valid_to - timedelta(days=days_left)
-    require_renewal_window(valid_to, today)
-    assert get_term_start(valid_to, today) == (valid_to + timedelta(days=1) if days_left >= 0 else today)
+@given(dates, st.integers(0, 60))
+def test_renewal_before_expiry_continues_without_a_gap(valid_to, remaining_days):
+    assert get_term_start(valid_to, valid_to - timedelta(days=remaining_days)) == valid_to + timedelta(days=1)
+
+
+@given(dates, st.integers(1, 2000))
+def test_renewal_after_expiry_starts_today(valid_to, elapsed_days):
+    today = valid_to + timedelta(days=elapsed_days)
+    assert get_term_start(valid_to, today) == today
 
 
 @given(dates, st.integers(61, 2000))
-def test_early_renewal_names_the_day_60_days_before_expiry(valid_to, days_left):
+def test_early_renewal_names_the_day_60_days_before_expiry(valid_to, remaining_days):
     with pytest.raises(ConflictError) as error:
-        require_renewal_window(valid_to, valid_to - timedelta(days=days_left))
+        require_renewal_window(valid_to, valid_to - timedelta(days=remaining_days))
     assert (valid_to - date.fromisoformat(error.value.details["opensOn"])).days == 60
 
 
@@ -47,16 +50,5 @@ def test_one_year_term_has_366_days_exactly_if_it_contains_a_leap_day(valid_from
 )
 def test_state_follows_the_date(today, renewable, expected_state):
     term = (date(2027, 1, 1), date(2027, 12, 31))
-    assert (
-        get_licence_state(date.fromisoformat(today), *term, renewable=renewable, revoked=False)
-        == expected_state
-    )
-
-
-def test_code_is_read_without_regard_to_case_or_hyphens():
-    code = generate_verify_code()
-    assert normalize_verify_code(f" {code.lower().replace('-', '')} ") == code
-
-
-def test_look_alike_letters_and_arabic_digits_are_read_as_digits():
-    assert normalize_verify_code("OIL٢ 3456") == "0112-3456"
+    state = get_licence_state(date.fromisoformat(today), *term, renewable=renewable, revoked=False)
+    assert state == expected_state

@@ -55,7 +55,7 @@ async def assert_nothing_received(socket, client):
     assert (await receive_message(socket))["type"] == "inboxRead"
 
 
-async def test_applicant_and_reviewer_learn_of_a_submission(factory, applicant, reviewer, open_socket):
+async def test_submission_is_sent_to_applicant_and_reviewer(factory, applicant, reviewer, open_socket):
     sockets = [await open_socket(applicant), await open_socket(reviewer)]
     application = await factory.create_application(applicant, "submitted")
     for socket in sockets:
@@ -77,12 +77,23 @@ async def test_rolled_back_change_is_not_sent(applicant, session, open_socket):
     await assert_nothing_received(socket, applicant)
 
 
-async def test_new_inbox_entry_carries_its_text(factory, applicant, open_socket):
+@pytest.fixture
+async def notification_message(factory, applicant, open_socket):
     socket = await open_socket(applicant)
     await factory.create_application(applicant, "submitted")
-    message = await receive_message(socket, "notificationCreated")
-    assert message["notification"] == (await applicant.get_json("/notifications"))["items"][0]
-    assert (message["unreadCount"], message["shouldAlert"]) == (1, True)
+    return await receive_message(socket, "notificationCreated")
+
+
+async def test_notification_message_holds_the_inbox_entry(applicant, notification_message):
+    assert notification_message["notification"] == (await applicant.get_json("/notifications"))["items"][0]
+
+
+async def test_notification_message_holds_the_unread_count(notification_message):
+    assert notification_message["unreadCount"] == 1
+
+
+async def test_local_alert_is_raised_without_a_push_device(notification_message):
+    assert notification_message["shouldAlert"] is True
 
 
 @pytest.mark.parametrize(
@@ -107,7 +118,7 @@ async def test_invalid_first_message_closes_the_socket(open_socket, first_messag
     assert await receive_close_code(socket) == 4401
 
 
-async def test_silent_client_is_disconnected(open_socket, monkeypatch):
+async def test_unauthenticated_client_is_disconnected(open_socket, monkeypatch):
     monkeypatch.setattr(live, "AUTHENTICATION_TIMEOUT_SECONDS", 0)
     assert await receive_close_code(await open_socket()) == 4401
 
@@ -143,7 +154,7 @@ async def test_removing_a_reviewer_closes_the_socket(applicant, session, open_so
     assert await receive_close_code(socket) == 4403
 
 
-async def test_socket_survives_a_lost_listen_connection(applicant, session, open_socket):
+async def test_socket_stays_open_after_a_lost_listen_connection(applicant, session, open_socket):
     socket = await open_socket(applicant)
     await session.execute(
         text(
@@ -156,7 +167,7 @@ async def test_socket_survives_a_lost_listen_connection(applicant, session, open
     await assert_nothing_received(socket, applicant)
 
 
-async def test_overflowing_queue_asks_the_client_to_refetch(applicant, session, open_socket, monkeypatch):
+async def test_queue_overflow_sends_ready(applicant, session, open_socket, monkeypatch):
     socket = await open_socket(applicant)
     monkeypatch.setattr(changes, "MAX_QUEUED_CHANGE_COUNT", 0)
     await publish_application_change(session, uuid4(), applicant.user.id, None)

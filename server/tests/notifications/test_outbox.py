@@ -4,22 +4,17 @@ from unittest.mock import AsyncMock, Mock
 import pytest
 from sqlalchemy import select
 
-from dev.fakes.mailbox import sent_messages
 from maydan.core.clock import get_now
 from maydan.core.text import Language
 from maydan.notifications import outbox
 from maydan.notifications.models import Channel, OutboxMessage
 from tests.accounts.support import update_profile
-from tests.support import count_rows, decide_application, find_free_port
+from tests.support import count_rows, decide_application, find_free_port, get_sent_channels, get_sent_messages
 
 
 @pytest.fixture
-def stop_smtp(resources, monkeypatch):
+def smtp_outage(resources, monkeypatch):
     monkeypatch.setattr(resources.settings.smtp, "port", find_free_port())
-
-
-def get_sent_channels():
-    return sorted(message.channel for message in sent_messages)
 
 
 async def test_inbox_has_one_entry_per_notified_transition(factory, applicant):
@@ -33,7 +28,7 @@ async def test_arabic_sms_marks_the_direction_of_the_reference(factory):
         await factory.create_applicant(language=Language.ARABIC), "submitted"
     )
     await factory.deliver_outbox()
-    sms = next(message for message in sent_messages if message.channel == "sms")
+    sms = get_sent_messages("sms")[0]
     assert sms.text.endswith(f"الطلب رقم \u200e{application['reference']}\u200f")
 
 
@@ -44,14 +39,14 @@ async def test_delivered_message_is_not_sent_again(factory, applicant):
     assert get_sent_channels() == ["email", "sms"]
 
 
-async def test_smtp_outage_does_not_hold_back_the_sms(factory, applicant, stop_smtp):
+async def test_smtp_outage_does_not_delay_the_sms(factory, applicant, smtp_outage):
     await factory.create_application(applicant, "submitted")
     await factory.deliver_outbox()
     assert get_sent_channels() == ["sms"]
 
 
 async def test_failed_email_is_retried_after_the_backoff(
-    factory, applicant, stop_smtp, monkeypatch, time_machine
+    factory, applicant, smtp_outage, monkeypatch, time_machine
 ):
     await factory.create_application(applicant, "submitted")
     await factory.deliver_outbox()
@@ -61,7 +56,7 @@ async def test_failed_email_is_retried_after_the_backoff(
     assert get_sent_channels() == ["email", "sms"]
 
 
-async def test_retries_end_after_24_hours(factory, applicant, stop_smtp, session, time_machine):
+async def test_retries_end_after_24_hours(factory, applicant, smtp_outage, session, time_machine):
     await factory.create_application(applicant, "submitted")
     time_machine.shift(timedelta(hours=25))
     await factory.deliver_outbox()
@@ -74,9 +69,7 @@ async def test_outcome_sms_goes_to_the_submitted_number_while_a_new_one_is_unver
     (await update_profile(applicant, mobile="55123456")).raise_for_status()
     await factory.advance_application(applicant, application, "rejected")
     await factory.deliver_outbox()
-    assert [message.recipient for message in sent_messages if message.channel == "sms"] == [
-        "+97433123456"
-    ] * 2
+    assert [message.recipient for message in get_sent_messages("sms")] == ["+97433123456"] * 2
 
 
 async def test_deleted_account_gets_no_outcome_message(factory, applicant, reviewer, session):

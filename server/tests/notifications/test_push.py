@@ -3,9 +3,8 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import select
 
-from dev.fakes.mailbox import sent_messages
 from maydan.notifications.models import Device
-from tests.support import find_free_port, get_error
+from tests.support import find_free_port, get_error, get_sent_messages
 
 
 async def register_device(client, token="device-1"):
@@ -13,7 +12,7 @@ async def register_device(client, token="device-1"):
 
 
 def get_pushed_tokens():
-    return sorted(message.recipient for message in sent_messages if message.channel == "push")
+    return sorted(message.recipient for message in get_sent_messages("push"))
 
 
 @pytest.fixture

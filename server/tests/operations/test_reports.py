@@ -1,22 +1,15 @@
-import asyncio
 import csv
 from io import StringIO
 from uuid import UUID, uuid4
 
 import pytest
 from sqlalchemy import update
-from typer.testing import CliRunner
 
 from dev.fakes import mailbox
-from maydan.cli import cli
 from maydan.notifications.models import Channel, OutboxMessage
 from maydan.operations.csv_export import create_csv
 from maydan.payments.models import Payment, PaymentStatus, RefundReason
-from tests.support import decide_application
-
-
-async def run_cli(*arguments):
-    return await asyncio.to_thread(CliRunner().invoke, cli, arguments)
+from tests.support import decide_application, run_cli
 
 
 def parse_csv(content):

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.payments.support import start_checkout
+
 
 @pytest.fixture
 async def application(factory, applicant):
@@ -8,4 +10,4 @@ async def application(factory, applicant):
 
 @pytest.fixture
 async def checkout(applicant, application):
-    return (await applicant.post(f"/applications/{application['id']}/payments")).json()
+    return (await start_checkout(applicant, application)).json()

@@ -1,4 +1,5 @@
-from dev.fakes.payment_gateway import sign_message
+from dev.fakes.payment_gateway import SECRET
+from maydan.core.signatures import sign_message
 from maydan.payments.gateway import PaymentReport
 
 
@@ -14,5 +15,5 @@ async def send_callback(client, checkout, status, amount="150.00", currency="QAR
         amount=amount,
         currency=currency,
     )
-    body, signed_headers = sign_message(report)
+    body, signed_headers = sign_message(SECRET, report)
     return await client.post("/payments/callback", content=body, headers=signed_headers | (headers or {}))

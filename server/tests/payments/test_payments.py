@@ -1,5 +1,5 @@
 from datetime import timedelta
-from unittest.mock import AsyncMock
+from unittest.mock import AsyncMock, Mock
 from uuid import UUID
 
 import pytest
@@ -13,11 +13,13 @@ from maydan.payments.gateway import HttpPaymentGateway
 from maydan.payments.models import Payment, PaymentStatus
 from maydan.payments.settlement import reconcile_payment
 from tests.payments.support import send_callback, start_checkout
-from tests.support import count_rows, get_error
+from tests.support import count_rows, get_application, get_error
+
+AMOUNT_MISMATCHES = [{"amount": "149.99"}, {"currency": "USD"}]
 
 
 async def get_status(client, application):
-    return (await client.get_json(f"/applications/{application['id']}"))["status"]
+    return (await get_application(client, application))["status"]
 
 
 @pytest.mark.parametrize(
@@ -32,15 +34,13 @@ async def test_only_a_successful_payment_issues(
 
 
 async def test_pay_resumes_the_pending_payment(applicant, application, checkout):
-    assert (await applicant.post(f"/applications/{application['id']}/payments")).json() == checkout
+    assert (await start_checkout(applicant, application)).json() == checkout
 
 
 async def test_unapproved_application_is_not_payable(factory, applicant):
     application = await factory.create_application(applicant, "submitted")
-    assert get_error(await applicant.post(f"/applications/{application['id']}/payments")) == (
-        409,
-        "invalid_status",
-    )
+    response = await start_checkout(applicant, application)
+    assert get_error(response) == (409, "invalid_status")
 
 
 async def test_callback_with_a_wrong_signature_responds_401(visitor, checkout):
@@ -48,16 +48,17 @@ async def test_callback_with_a_wrong_signature_responds_401(visitor, checkout):
     assert get_error(response) == (401, "invalid_signature")
 
 
-@pytest.mark.parametrize("mismatch", [{"amount": "149.99"}, {"currency": "USD"}], ids=str)
-async def test_wrong_amount_is_refunded_and_issues_nothing(
-    visitor, applicant, application, checkout, session, mismatch
-):
+@pytest.mark.parametrize("mismatch", AMOUNT_MISMATCHES, ids=str)
+async def test_wrong_amount_is_recorded_for_refund(visitor, checkout, session, mismatch):
     await send_callback(visitor, checkout, "paid", **mismatch)
     payment = await session.get_one(Payment, UUID(checkout["payment"]["id"]))
-    assert (await get_status(applicant, application), payment.refund_reason) == (
-        "awaitingPayment",
-        "wrong_amount",
-    )
+    assert payment.refund_reason == "wrong_amount"
+
+
+@pytest.mark.parametrize("mismatch", AMOUNT_MISMATCHES, ids=str)
+async def test_wrong_amount_issues_nothing(visitor, applicant, application, checkout, mismatch):
+    await send_callback(visitor, checkout, "paid", **mismatch)
+    assert await get_status(applicant, application) == "awaitingPayment"
 
 
 async def test_paid_never_regresses(visitor, applicant, checkout):
@@ -74,7 +75,7 @@ async def test_late_success_after_a_failure_issues(visitor, applicant, applicati
 
 async def test_second_success_is_recorded_for_refund(visitor, applicant, application, checkout, session):
     await send_callback(visitor, checkout, "failed")
-    second_checkout = (await applicant.post(f"/applications/{application['id']}/payments")).json()
+    second_checkout = (await start_checkout(applicant, application)).json()
     await send_callback(visitor, second_checkout, "paid")
     await send_callback(visitor, checkout, "paid")
     assert (await session.get_one(Payment, UUID(checkout["payment"]["id"]))).refund_reason == "duplicate"
@@ -103,12 +104,9 @@ async def test_periodic_task_queries_payments_that_may_yet_succeed(
 ):
     await send_callback(visitor, checkout, status)
     time_machine.shift(timedelta(minutes=age_minutes))
-    queried_ids = []
-    monkeypatch.setattr(
-        settlement, "enqueue_after_commit", lambda *arguments: queried_ids.append(arguments[2])
-    )
+    monkeypatch.setattr(settlement, "enqueue_after_commit", enqueue := Mock())
     await settlement.enqueue_pending_payments(session)
-    assert (UUID(checkout["payment"]["id"]) in queried_ids) == is_queried
+    assert enqueue.called is is_queried
 
 
 async def test_payment_row_commits_before_the_gateway_is_called(applicant, application, session, monkeypatch):

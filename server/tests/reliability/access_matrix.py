@@ -1,4 +1,4 @@
-"""Who may call each route. A new route needs a row here."""
+"""The expected status of each route for each actor. A new route needs a row here."""
 
 from dataclasses import dataclass
 from uuid import uuid4
@@ -22,7 +22,7 @@ EDITOR = (401, 403, 403, 403, 403, OK)
 
 
 @dataclass(frozen=True)
-class Rule:
+class AccessRule:
     """`create_arguments` maps the arranged ids to the request's arguments; `status` is the application's."""
 
     expected_statuses: tuple
@@ -56,63 +56,63 @@ PREFERENCES = {"pushEnabled": True, "expiryRemindersEnabled": True}
 APPLICATION = "/applications/{application_id}"
 REVIEW = "/review" + APPLICATION
 
-RULES = {
-    "DELETE /auth/session": Rule(ANY_USER),
-    "GET /me": Rule(ANY_USER),
-    "DELETE /me": Rule(ANY_USER),
-    "PUT /me/profile": Rule(APPLICANTS, "draft", send_json(PROFILE)),
-    "PUT /me/language": Rule(ANY_USER, "draft", send_json({"language": "ar"})),
-    "POST /me/mobile/code": Rule(APPLICANTS),
+ACCESS_RULES = {
+    "DELETE /auth/session": AccessRule(ANY_USER),
+    "GET /me": AccessRule(ANY_USER),
+    "DELETE /me": AccessRule(ANY_USER),
+    "PUT /me/profile": AccessRule(APPLICANTS, "draft", send_json(PROFILE)),
+    "PUT /me/language": AccessRule(ANY_USER, "draft", send_json({"language": "ar"})),
+    "POST /me/mobile/code": AccessRule(APPLICANTS),
     # No code was sent, so an authorized call is refused for its content.
-    "POST /me/mobile/verify": Rule((401, 422, 422, 403, 403, 403), "draft", send_json({"code": "1"})),
-    "GET /me/action-counts": Rule(ANY_USER),
-    "GET /me/notification-preferences": Rule(ANY_USER),
-    "PUT /me/notification-preferences": Rule(ANY_USER, "draft", send_json(PREFERENCES)),
-    "POST /devices": Rule(ANY_USER, "draft", send_json({"platform": "ios", "token": "token"})),
-    "GET /notifications": Rule(ANY_USER),
-    "GET /notifications/unread-count": Rule(ANY_USER),
-    "POST /notifications/read": Rule(ANY_USER),
-    "POST /notifications/{notification_id}/read": Rule(OWNER, "submitted"),
-    "POST /images": Rule(EDITOR, "draft", send_file(create_sample_photo())),
-    "PUT /news/{news_id}": Rule(EDITOR, "draft", send_json(NEWS)),
-    "DELETE /news/{news_id}": Rule(EDITOR, "draft", send_query("version", "version")),
-    "PUT /events/{event_id}": Rule(EDITOR, "draft", send_json(EVENT | EVENT_TIMES)),
-    "DELETE /events/{event_id}": Rule(EDITOR, "draft", send_query("version", "version")),
-    "GET /memberships": Rule(ANY_USER),
-    "GET /licences": Rule(ANY_USER),
-    "GET /licences/{licence_id}": Rule(OWNER, "issued"),
-    "GET /licences/{licence_id}/pdf": Rule(OWNER, "issued"),
-    "POST /licences/{licence_id}/renewal": Rule(OWNER_AS_APPLICANT, "issued", send_new_id),
-    "GET /applications": Rule(ANY_USER),
-    "POST /applications": Rule(APPLICANTS, "draft", send_new_id),
-    f"GET {APPLICATION}": Rule(OWNER, "submitted"),
-    f"PUT {APPLICATION}/values": Rule(OWNER, "returned", send_version(values={})),
-    f"POST {APPLICATION}/submit": Rule(OWNER, "returned", send_version()),
-    f"POST {APPLICATION}/withdraw": Rule(OWNER, "submitted", send_version()),
-    f"POST {APPLICATION}/copy": Rule(OWNER_AS_APPLICANT, "rejected", send_new_id),
-    f"POST {APPLICATION}/documents": Rule(OWNER, "returned", send_file(create_sample_pdf())),
-    f"PUT {APPLICATION}/documents/{{doc_key}}": Rule(
+    "POST /me/mobile/verify": AccessRule((401, 422, 422, 403, 403, 403), "draft", send_json({"code": "1"})),
+    "GET /me/action-counts": AccessRule(ANY_USER),
+    "GET /me/notification-preferences": AccessRule(ANY_USER),
+    "PUT /me/notification-preferences": AccessRule(ANY_USER, "draft", send_json(PREFERENCES)),
+    "POST /devices": AccessRule(ANY_USER, "draft", send_json({"platform": "ios", "token": "token"})),
+    "GET /notifications": AccessRule(ANY_USER),
+    "GET /notifications/unread-count": AccessRule(ANY_USER),
+    "POST /notifications/read": AccessRule(ANY_USER),
+    "POST /notifications/{notification_id}/read": AccessRule(OWNER, "submitted"),
+    "POST /images": AccessRule(EDITOR, "draft", send_file(create_sample_photo())),
+    "PUT /news/{news_id}": AccessRule(EDITOR, "draft", send_json(NEWS)),
+    "DELETE /news/{news_id}": AccessRule(EDITOR, "draft", send_query("version", "version")),
+    "PUT /events/{event_id}": AccessRule(EDITOR, "draft", send_json(EVENT | EVENT_TIMES)),
+    "DELETE /events/{event_id}": AccessRule(EDITOR, "draft", send_query("version", "version")),
+    "GET /memberships": AccessRule(ANY_USER),
+    "GET /licences": AccessRule(ANY_USER),
+    "GET /licences/{licence_id}": AccessRule(OWNER, "issued"),
+    "GET /licences/{licence_id}/pdf": AccessRule(OWNER, "issued"),
+    "POST /licences/{licence_id}/renewal": AccessRule(OWNER_AS_APPLICANT, "issued", send_new_id),
+    "GET /applications": AccessRule(ANY_USER),
+    "POST /applications": AccessRule(APPLICANTS, "draft", send_new_id),
+    f"GET {APPLICATION}": AccessRule(OWNER, "submitted"),
+    f"PUT {APPLICATION}/values": AccessRule(OWNER, "returned", send_version(values={})),
+    f"POST {APPLICATION}/submit": AccessRule(OWNER, "returned", send_version()),
+    f"POST {APPLICATION}/withdraw": AccessRule(OWNER, "submitted", send_version()),
+    f"POST {APPLICATION}/copy": AccessRule(OWNER_AS_APPLICANT, "rejected", send_new_id),
+    f"POST {APPLICATION}/documents": AccessRule(OWNER, "returned", send_file(create_sample_pdf())),
+    f"PUT {APPLICATION}/documents/{{doc_key}}": AccessRule(
         OWNER, "returned", lambda ids: {"json": {"sourceDocumentId": ids["document_id"]}}
     ),
-    f"DELETE {APPLICATION}/documents/{{doc_key}}": Rule(OWNER, "returned"),
-    "GET /documents/reusable": Rule(ANY_USER, "draft", send_query("serviceId", "service_id")),
-    "GET /documents/{document_id}/file": Rule(OWNER_AND_DEPARTMENT, "submitted"),
-    f"POST {APPLICATION}/payments": Rule(OWNER, "awaitingPayment"),
-    f"GET {APPLICATION}/payments": Rule(OWNER, "issued"),
-    "POST /payments/{payment_id}/refresh": Rule(OWNER, "issued"),
-    "GET /payments/{payment_id}/receipt": Rule(OWNER, "issued"),
-    "GET /review/queue": Rule(REVIEWERS),
-    "GET /review/queue/counts": Rule(REVIEWERS),
-    "GET /review/reply-templates": Rule(REVIEWERS),
-    "POST /review/reply-templates": Rule(REVIEWERS, "draft", send_json(TEMPLATE)),
-    "PUT /review/reply-templates/{template_id}": Rule(DEPARTMENT, "draft", send_json(TEMPLATE)),
-    "DELETE /review/reply-templates/{template_id}": Rule(DEPARTMENT),
-    f"GET {REVIEW}": Rule(DEPARTMENT, "submitted"),
-    f"POST {REVIEW}/open": Rule(DEPARTMENT, "submitted"),
-    f"POST {REVIEW}/reassign": Rule(DEPARTMENT, "underReview", send_version()),
-    f"POST {REVIEW}/approve": Rule(DEPARTMENT, "underReview", send_version()),
-    f"POST {REVIEW}/return": Rule(DEPARTMENT, "underReview", send_version(note="Note")),
-    f"POST {REVIEW}/reject": Rule(DEPARTMENT, "underReview", send_version(note="Note")),
+    f"DELETE {APPLICATION}/documents/{{doc_key}}": AccessRule(OWNER, "returned"),
+    "GET /documents/reusable": AccessRule(ANY_USER, "draft", send_query("serviceId", "service_id")),
+    "GET /documents/{document_id}/file": AccessRule(OWNER_AND_DEPARTMENT, "submitted"),
+    f"POST {APPLICATION}/payments": AccessRule(OWNER, "awaitingPayment"),
+    f"GET {APPLICATION}/payments": AccessRule(OWNER, "issued"),
+    "POST /payments/{payment_id}/refresh": AccessRule(OWNER, "issued"),
+    "GET /payments/{payment_id}/receipt": AccessRule(OWNER, "issued"),
+    "GET /review/queue": AccessRule(REVIEWERS),
+    "GET /review/queue/counts": AccessRule(REVIEWERS),
+    "GET /review/reply-templates": AccessRule(REVIEWERS),
+    "POST /review/reply-templates": AccessRule(REVIEWERS, "draft", send_json(TEMPLATE)),
+    "PUT /review/reply-templates/{template_id}": AccessRule(DEPARTMENT, "draft", send_json(TEMPLATE)),
+    "DELETE /review/reply-templates/{template_id}": AccessRule(DEPARTMENT),
+    f"GET {REVIEW}": AccessRule(DEPARTMENT, "submitted"),
+    f"POST {REVIEW}/open": AccessRule(DEPARTMENT, "submitted"),
+    f"POST {REVIEW}/reassign": AccessRule(DEPARTMENT, "underReview", send_version()),
+    f"POST {REVIEW}/approve": AccessRule(DEPARTMENT, "underReview", send_version()),
+    f"POST {REVIEW}/return": AccessRule(DEPARTMENT, "underReview", send_version(note="Note")),
+    f"POST {REVIEW}/reject": AccessRule(DEPARTMENT, "underReview", send_version(note="Note")),
 }
 
 # Listed, not derived: a route that lacks its authentication by mistake must not count as public.

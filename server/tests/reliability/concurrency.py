@@ -1,4 +1,4 @@
-"""Makes HTTP requests overlap on every run, not by chance."""
+"""Makes HTTP requests overlap deterministically."""
 
 import asyncio
 

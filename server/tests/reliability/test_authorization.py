@@ -6,15 +6,15 @@ from fastapi.routing import iter_route_contexts
 
 from maydan.accounts.models import Role
 from tests.reliability.access_matrix import (
+    ACCESS_RULES,
     ACTORS,
     OK,
     PUBLIC_ROUTES,
-    RULES,
     TEMPLATE,
     WEBSOCKET_ROUTES,
     create_missing_path,
 )
-from tests.support import get_application
+from tests.support import get_application, withdraw_application
 
 UUID_PATTERN = re.compile("[0-9a-f-]{36}")
 
@@ -33,7 +33,7 @@ async def create_rows(factory, clients, status):
     owner = clients["owner"]
     ids = {"doc_key": "lease", "news_id": uuid4(), "event_id": uuid4()}
     if status == "issued":
-        licence = await factory.create_licence(owner, days_left=10)
+        licence = await factory.create_licence(owner, remaining_days=10)
         ids |= {"licence_id": licence["id"], "payment_id": licence["receiptUrl"].split("/")[2]}
         application = await get_application(owner, {"id": licence["applicationId"]})
     else:
@@ -61,12 +61,12 @@ async def test_matrix_lists_every_route(app):
         for method in route.methods or ["WEBSOCKET"]
         if method != "HEAD"
     ]
-    assert sorted(routes) == sorted([*RULES, *PUBLIC_ROUTES, *WEBSOCKET_ROUTES])
+    assert sorted(routes) == sorted([*ACCESS_RULES, *PUBLIC_ROUTES, *WEBSOCKET_ROUTES])
 
 
-@pytest.mark.parametrize("route", RULES)
+@pytest.mark.parametrize("route", ACCESS_RULES)
 async def test_route_admits_only_its_actors(factory, clients, route):
-    rule, (method, path) = RULES[route], route.split()
+    rule, (method, path) = ACCESS_RULES[route], route.split()
     ids = await create_rows(factory, clients, rule.status)
     expected_statuses = dict(zip(ACTORS, rule.expected_statuses, strict=True))
     statuses = {}
@@ -81,7 +81,7 @@ async def test_route_admits_only_its_actors(factory, clients, route):
     assert statuses == expected_statuses
 
 
-async def test_public_routes_answer_every_actor_alike(clients):
+async def test_public_routes_respond_equally_to_every_actor(clients):
     for route in PUBLIC_ROUTES:
         method, path = route.split()
         responses = [await client.request(method, create_missing_path(path)) for client in clients.values()]
@@ -104,5 +104,5 @@ async def test_lists_hold_no_row_of_another_account_or_department(factory, clien
 async def test_reviewer_cannot_read_what_was_never_submitted(factory, applicant, reviewer, is_withdrawn):
     draft = await factory.create_application(applicant)
     if is_withdrawn:
-        await applicant.post(f"/applications/{draft['id']}/withdraw", json={"version": 1})
+        await withdraw_application(applicant, draft)
     assert (await reviewer.get(f"/review/applications/{draft['id']}")).status_code == 404

@@ -29,7 +29,9 @@ async def test_code_sent_twice_concurrently_is_accepted_once(resources, factory)
     assert get_status_codes(await send_concurrently(resources, "mobile_codes", *requests)) == [200, 422]
 
 
-async def test_verification_against_a_number_change_leaves_the_new_number_unverified(resources, factory):
+async def test_verification_concurrent_with_a_number_change_leaves_the_new_number_unverified(
+    resources, factory
+):
     applicant = await factory.create_applicant(mobile_verified=False)
     code = await request_code(applicant)
     await send_concurrently(

@@ -1,5 +1,4 @@
 from datetime import UTC, datetime
-from uuid import uuid4
 
 import pytest
 
@@ -10,18 +9,18 @@ from maydan.notifications.models import OutboxMessage
 from tests.reliability.concurrency import get_status_codes, send_concurrently
 from tests.support import (
     MEMBERSHIP_SERVICE_CODE,
+    attach_lease,
     count_rows,
+    create_draft,
     decide_application,
     get_application,
+    get_review,
+    save_values,
     start_renewal,
     submit_application,
     upload_file,
+    withdraw_application,
 )
-
-
-@pytest.fixture
-async def draft(factory, applicant):
-    return await factory.create_application(applicant)
 
 
 @pytest.fixture
@@ -41,15 +40,13 @@ async def test_five_submits_send_one_message_per_channel(session):
     assert await count_rows(session, OutboxMessage) == 2
 
 
-async def test_open_against_withdraw_makes_one_transition(resources, factory, applicant, reviewer):
+async def test_open_concurrent_with_withdraw_makes_one_transition(resources, factory, applicant, reviewer):
     application = await factory.create_application(applicant, "submitted")
     open_response, withdraw_response = await send_concurrently(
         resources,
         "applications",
         reviewer.post(f"/review/applications/{application['id']}/open"),
-        applicant.post(
-            f"/applications/{application['id']}/withdraw", json={"version": application["version"]}
-        ),
+        withdraw_application(applicant, application),
     )
     events = (await get_application(applicant, application))["events"]
     outcome = (
@@ -71,7 +68,7 @@ async def test_two_opens_assign_one_reviewer(resources, factory, applicant, revi
     assert first.json()["reviewerId"] == second.json()["reviewerId"]
 
 
-async def test_approve_against_reject_makes_and_sends_one_decision(
+async def test_approve_concurrent_with_reject_makes_and_sends_one_decision(
     resources, session, factory, applicant, reviewer, create_second_client
 ):
     application = await factory.create_application(applicant, "underReview")
@@ -86,7 +83,7 @@ async def test_approve_against_reject_makes_and_sends_one_decision(
     assert (get_status_codes(responses), new_message_count) == ([200, 409], 2)
 
 
-async def test_decision_against_reassignment_has_one_success(resources, factory, applicant, reviewer):
+async def test_decision_concurrent_with_reassignment_has_one_success(resources, factory, applicant, reviewer):
     application = await factory.create_application(applicant, "underReview")
     colleague = await factory.create_staff(Role.REVIEWER, "PUB")
     responses = await send_concurrently(
@@ -99,12 +96,7 @@ async def test_decision_against_reassignment_has_one_success(resources, factory,
 
 
 async def test_two_saves_of_one_version_have_one_success(resources, applicant, draft):
-    requests = [
-        applicant.put(
-            f"/applications/{draft['id']}/values", json={"version": 1, "values": {"centre_name": name}}
-        )
-        for name in ("First", "Second")
-    ]
+    requests = [save_values(applicant, draft, {"centre_name": name}) for name in ("First", "Second")]
     assert get_status_codes(await send_concurrently(resources, "applications", *requests)) == [200, 409]
 
 
@@ -115,7 +107,7 @@ async def test_upload_that_precedes_submit_is_submitted(resources, applicant, re
         upload_file(applicant, draft, create_sample_pdf()),
         submit_application(applicant, draft),
     )
-    review = await reviewer.get_json(f"/review/applications/{draft['id']}")
+    review = await get_review(reviewer, draft)
     assert review["documents"] == [upload_response.json()]
 
 
@@ -137,22 +129,21 @@ async def test_two_uploads_leave_one_document(resources, applicant, draft):
     assert (get_status_codes(responses), len(documents)) == ([200, 200], 1)
 
 
-async def test_attach_against_removal_of_its_source_keeps_the_file(resources, factory, applicant, draft):
+async def test_attach_concurrent_with_removal_of_its_source_keeps_the_file(
+    resources, factory, applicant, draft
+):
     target = await factory.create_application(applicant)
     attach_response, _ = await send_concurrently(
         resources,
         "documents",
-        applicant.put(
-            f"/applications/{target['id']}/documents/lease",
-            json={"sourceDocumentId": draft["documents"][0]["id"]},
-        ),
+        attach_lease(applicant, target, draft["documents"][0]),
         applicant.delete(f"/applications/{draft['id']}/documents/lease"),
     )
     assert (await applicant.get(attach_response.json()["fileUrl"])).content.startswith(b"%PDF-")
 
 
 async def test_two_renewals_yield_one_draft(resources, factory, applicant, create_second_client):
-    licence = await factory.create_licence(applicant, days_left=10)
+    licence = await factory.create_licence(applicant, remaining_days=10)
     requests = [
         start_renewal(client, licence) for client in (applicant, await create_second_client(applicant))
     ]
@@ -161,13 +152,19 @@ async def test_two_renewals_yield_one_draft(resources, factory, applicant, creat
 
 
 async def test_two_renewal_forms_of_one_membership_have_one_success(resources, factory, applicant):
-    licence = await factory.create_licence(applicant, MEMBERSHIP_SERVICE_CODE, days_left=10)
+    licence = await factory.create_licence(applicant, MEMBERSHIP_SERVICE_CODE, remaining_days=10)
     drafts = [
         await factory.create_application(
             applicant, "draft", MEMBERSHIP_SERVICE_CODE, membership_type="renewal"
         ),
         (await start_renewal(applicant, licence)).json(),
     ]
+    requests = [submit_application(applicant, draft) for draft in drafts]
+    assert get_status_codes(await send_concurrently(resources, "applications", *requests)) == [200, 409]
+
+
+async def test_two_new_membership_forms_of_one_member_have_one_success(resources, factory, applicant):
+    drafts = [await factory.create_application(applicant, "draft", MEMBERSHIP_SERVICE_CODE) for _ in range(2)]
     requests = [submit_application(applicant, draft) for draft in drafts]
     assert get_status_codes(await send_concurrently(resources, "applications", *requests)) == [200, 409]
 
@@ -184,9 +181,9 @@ async def test_first_references_of_a_new_year_are_consecutive(resources, factory
 
 
 async def test_draft_created_during_account_deletion_is_refused(resources, session, factory, applicant):
-    body = {"id": str(uuid4()), "serviceId": str((await factory.get_service()).id), "values": {}}
+    service = await factory.get_service()
     responses = await send_concurrently(
-        resources, "applications", applicant.delete("/me"), applicant.post("/applications", json=body)
+        resources, "applications", applicant.delete("/me"), create_draft(applicant, service.id)
     )
     assert (get_status_codes(responses), await count_rows(session, Application)) == ([204, 401], 0)
 

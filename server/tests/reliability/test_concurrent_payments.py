@@ -29,14 +29,11 @@ async def test_two_successful_payments_yield_one_licence_and_one_refund(
     requests = [send_callback(visitor, checkout, "paid") for checkout in (first_checkout, second_checkout)]
     responses = await send_concurrently(resources, "payments", *requests)
     refund_count = await count_rows(session, Payment, Payment.refund_reason == "duplicate")
-    assert (get_status_codes(responses), await count_rows(session, Licence), refund_count) == (
-        [204, 204],
-        1,
-        1,
-    )
+    assert get_status_codes(responses) == [204, 204]
+    assert (await count_rows(session, Licence), refund_count) == (1, 1)
 
 
-async def test_callback_against_status_query_makes_and_sends_one_transition(
+async def test_callback_concurrent_with_status_query_makes_and_sends_one_transition(
     resources, session, visitor, applicant, application, create_second_client
 ):
     checkout = (await start_checkout(applicant, application)).json()
@@ -54,7 +51,7 @@ async def test_callback_against_status_query_makes_and_sends_one_transition(
     assert await count_rows(session, Payment, Payment.refund_reason.is_not(None)) == 0
 
 
-async def test_failure_against_success_ends_paid(resources, visitor, applicant, application):
+async def test_failure_concurrent_with_success_ends_paid(resources, visitor, applicant, application):
     checkout = (await start_checkout(applicant, application)).json()
     requests = [send_callback(visitor, checkout, status) for status in ("paid", "failed")]
     await send_concurrently(resources, "payments", *requests)

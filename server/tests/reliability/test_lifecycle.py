@@ -29,7 +29,7 @@ NEXT_STATUSES = {
     "submitted": {"open": "underReview", "withdraw": "withdrawn"},
     "underReview": {
         "approve": "awaitingPayment",
-        "waive": "issued",
+        "approve_free": "issued",
         "return": "returned",
         "reject": "rejected",
     },
@@ -39,7 +39,7 @@ NEXT_STATUSES = {
     "rejected": {},
     "withdrawn": {},
 }
-ACTIONS = ("submit", "open", "approve", "return", "waive", "reject", "withdraw")
+ACTIONS = ("submit", "open", "approve", "return", "approve_free", "reject", "withdraw")
 # Random calls continue each of these. Together they contain every transition.
 PREFIXES = [
     "",
@@ -48,7 +48,7 @@ PREFIXES = [
     "submit withdraw",
     "submit open",
     "submit open reject",
-    "submit open waive",
+    "submit open approve_free",
     "submit open return",
     "submit open return withdraw",
     "submit open return submit open approve",
@@ -63,8 +63,8 @@ class ApplicationLifecycle(RuleBasedStateMachine):
     def __init__(self, loop, factory, reviewer, prefix):
         super().__init__()
         self.loop, self.factory, self.reviewer = loop, factory, reviewer
-        self.applicant = self.run(factory.create_applicant())
-        self.draft = self.run(factory.create_application(self.applicant))
+        self.applicant = self.run_coroutine(factory.create_applicant())
+        self.draft = self.run_coroutine(factory.create_application(self.applicant))
         self.path = f"/applications/{self.draft['id']}"
         self.statuses, self.version, self.fee = ["draft"], 1, None
         self.checkouts, self.paid_ids = [], set()
@@ -75,7 +75,7 @@ class ApplicationLifecycle(RuleBasedStateMachine):
                 self.open_checkout()
                 self.send_report(self.checkouts[-1], step, FEE)
 
-    def run(self, coroutine):
+    def run_coroutine(self, coroutine):
         return asyncio.run_coroutine_threadsafe(coroutine, self.loop).result()
 
     def record_transition(self, status):
@@ -84,10 +84,12 @@ class ApplicationLifecycle(RuleBasedStateMachine):
 
     def send_action(self, action, version):
         if action in ("submit", "withdraw"):
-            return self.run(self.applicant.post(f"{self.path}/{action}", json={"version": version}))
-        decision, fields = ("approve", {"feeQar": "0"}) if action == "waive" else (action, {})
+            return self.run_coroutine(self.applicant.post(f"{self.path}/{action}", json={"version": version}))
+        decision, fields = ("approve", {"feeQar": "0"}) if action == "approve_free" else (action, {})
         application = {"id": self.draft["id"], "version": version}
-        return self.run(decide_application(self.reviewer, application, decision, note="Note", **fields))
+        return self.run_coroutine(
+            decide_application(self.reviewer, application, decision, note="Note", **fields)
+        )
 
     @rule(action=st.sampled_from(ACTIONS))
     def apply_action(self, action):
@@ -97,7 +99,7 @@ class ApplicationLifecycle(RuleBasedStateMachine):
             assert response.status_code in ((200, 404) if action == "open" else (404, 409))
             return
         assert response.status_code == 200
-        self.fee = {"approve": FEE, "waive": 0}.get(action)
+        self.fee = {"approve": FEE, "approve_free": 0}.get(action)
         self.record_transition(next_status)
 
     @precondition(lambda self: NEXT_STATUSES[self.statuses[-1]])
@@ -115,13 +117,13 @@ class ApplicationLifecycle(RuleBasedStateMachine):
         values = self.draft["values"] | {"centre_name": f"Version {self.version}"}
         body = {"version": self.version, "values": values}
         is_editable = self.statuses[-1] in ("draft", "returned")
-        response = self.run(self.applicant.put(f"{self.path}/values", json=body))
+        response = self.run_coroutine(self.applicant.put(f"{self.path}/values", json=body))
         assert response.status_code == (200 if is_editable else 409)
         self.version += is_editable
 
     @rule()
     def open_checkout(self):
-        response = self.run(start_checkout(self.applicant, self.draft))
+        response = self.run_coroutine(start_checkout(self.applicant, self.draft))
         assert response.status_code == (200 if self.statuses[-1] == "awaitingPayment" else 409)
         if response.is_success:
             self.checkouts.append(response.json())
@@ -137,7 +139,7 @@ class ApplicationLifecycle(RuleBasedStateMachine):
         self.send_report(self.checkouts[data.draw(st.integers(0, len(self.checkouts) - 1))], status, amount)
 
     def send_report(self, checkout, status, amount):
-        assert self.run(send_callback(self.applicant, checkout, status, amount)).status_code == 204
+        assert self.run_coroutine(send_callback(self.applicant, checkout, status, amount)).status_code == 204
         if (status, amount) == ("paid", FEE):
             self.paid_ids.add(UUID(checkout["payment"]["id"]))
             if self.statuses[-1] == "awaitingPayment":
@@ -145,7 +147,7 @@ class ApplicationLifecycle(RuleBasedStateMachine):
 
     @invariant()
     def check_database(self):
-        self.run(self.compare_rows())
+        self.run_coroutine(self.compare_rows())
 
     async def compare_rows(self):
         application_id = UUID(self.draft["id"])

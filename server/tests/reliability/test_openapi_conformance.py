@@ -19,7 +19,7 @@ async def test_generated_requests_get_only_documented_responses(
     # A rate limit would answer most requests before they reach a handler.
     monkeypatch.setattr(rate_limits, "enforce_rate_limit", AsyncMock())
     draft = await factory.create_application(applicant)
-    licence = await factory.create_licence(applicant, days_left=10)
+    licence = await factory.create_licence(applicant, remaining_days=10)
     clients = {
         "applicant": applicant,
         "reviewer": reviewer,

@@ -1,19 +1,18 @@
 import pytest
 
 from maydan.accounts.models import Role
-from tests.support import FREE_SERVICE_CODE, decide_application, get_error, get_field_errors
+from tests.support import FREE_SERVICE_CODE, decide_application, get_application, get_error, get_field_errors
 
 
 @pytest.mark.parametrize("decision", ["return", "reject"])
 async def test_decision_without_note_responds_422(reviewer, application, decision):
-    assert get_field_errors(await decide_application(reviewer, application, decision, note=" ")) == {
-        "note": "required"
-    }
+    response = await decide_application(reviewer, application, decision, note=" ")
+    assert get_field_errors(response) == {"note": "required"}
 
 
 async def test_applicant_reads_the_return_note(reviewer, applicant, application):
     await decide_application(reviewer, application, "return", note="The lease has expired.")
-    returned = await applicant.get_json(f"/applications/{application['id']}")
+    returned = await get_application(applicant, application)
     assert (returned["status"], returned["reviewerNote"]) == ("returned", "The lease has expired.")
 
 
@@ -46,7 +45,5 @@ async def test_only_the_assignee_decides(factory, application):
 
 async def test_second_decision_responds_409(reviewer, application):
     await decide_application(reviewer, application, "approve")
-    assert get_error(await decide_application(reviewer, application, "reject", note="No")) == (
-        409,
-        "version_conflict",
-    )
+    response = await decide_application(reviewer, application, "reject", note="No")
+    assert get_error(response) == (409, "version_conflict")

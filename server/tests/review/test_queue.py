@@ -6,6 +6,7 @@ from sqlalchemy import update
 from maydan.accounts.models import Role, User
 from maydan.applications.models import Application
 from maydan.core.clock import get_now, get_today
+from tests.support import get_review, save_values
 
 
 async def list_queue_ids(client, **parameters):
@@ -42,12 +43,8 @@ async def test_opening_assigns_the_reviewer(reviewer, factory, applicant):
 
 async def test_reviewer_reads_submitted_values_not_the_working_copy(reviewer, factory, applicant):
     application = await factory.create_application(applicant, "returned")
-    await applicant.put(
-        f"/applications/{application['id']}/values", json={"version": application["version"], "values": {}}
-    )
-    assert (await reviewer.get_json(f"/review/applications/{application['id']}"))["values"] == application[
-        "values"
-    ]
+    await save_values(applicant, application, {})
+    assert (await get_review(reviewer, application))["values"] == application["values"]
 
 
 @pytest.mark.parametrize(
@@ -77,7 +74,7 @@ async def test_search_finds_reference_name_or_id_number(reviewer, factory, appli
 
 
 @pytest.mark.parametrize("search", ["%", "_", "\\", "/", "No%ra", "x\x00"])
-async def test_search_metacharacters_stay_text(reviewer, application, search):
+async def test_search_metacharacters_are_escaped(reviewer, application, search):
     assert await list_queue_ids(reviewer, search=search) == []
 
 

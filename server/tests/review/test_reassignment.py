@@ -28,7 +28,7 @@ async def test_decided_application_cannot_be_reassigned(reviewer, colleague, app
     assert get_error(await decide_application(colleague, decided, "reassign")) == (409, "invalid_status")
 
 
-async def test_next_application_skips_one_that_a_colleague_holds(
+async def test_next_application_skips_one_assigned_to_a_colleague(
     factory, applicant, reviewer, colleague, application
 ):
     await decide_application(

@@ -1,37 +1,17 @@
-"""Payments and deliveries that need the operator."""
+"""Outbox rows that the worker no longer retries."""
 
-from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, and_, select, update
+from sqlalchemy import and_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from maydan.applications.models import Application
 from maydan.core.clock import get_now
 from maydan.core.errors import NotFoundError
 from maydan.notifications.models import Notification, OutboxMessage
-from maydan.operations.csv_export import create_csv
-from maydan.payments.models import Payment
+from maydan.operations.csv_export import export_rows
 
 _IS_ABANDONED = and_(OutboxMessage.delivered_at.is_(None), OutboxMessage.next_attempt_at.is_(None))
-
-
-async def export_refunds(session: AsyncSession, since: datetime | None) -> bytes:
-    statement = (
-        select(
-            Payment.id.label("payment_id"),
-            Payment.created_at,
-            Application.reference,
-            Payment.gateway_ref,
-            Payment.refund_reason,
-            Payment.charged_amount,
-            Payment.amount_qar.label("fee_qar"),
-        )
-        .join_from(Payment, Application)
-        .where(Payment.refund_reason.is_not(None))
-        .order_by(Payment.created_at)
-    )
-    return await _export_rows(session, statement.where(Payment.created_at >= since) if since else statement)
 
 
 async def export_failed_deliveries(session: AsyncSession) -> bytes:
@@ -50,7 +30,7 @@ async def export_failed_deliveries(session: AsyncSession) -> bytes:
         .where(_IS_ABANDONED)
         .order_by(OutboxMessage.created_at)
     )
-    return await _export_rows(session, statement)
+    return await export_rows(session, statement)
 
 
 async def retry_deliveries(session: AsyncSession, message_ids: list[UUID] | None) -> int:
@@ -62,8 +42,3 @@ async def retry_deliveries(session: AsyncSession, message_ids: list[UUID] | None
     if unknown_ids := set(message_ids or ()) - retried_ids:
         raise NotFoundError("failed delivery", min(unknown_ids))
     return len(retried_ids)
-
-
-async def _export_rows(session: AsyncSession, statement: Select[*tuple[object, ...]]) -> bytes:
-    result = await session.execute(statement)
-    return create_csv(result.keys(), result)

@@ -1,4 +1,4 @@
-"""Compares the database and the fakes' records with what the run must end in."""
+"""Compares the database and the fakes' records with their expected final counts."""
 
 from collections import Counter
 from dataclasses import dataclass
