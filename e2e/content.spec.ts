@@ -24,7 +24,13 @@ async function openInEditor(phone: Phone, title: string) {
   await phone.tapRow(title);
 }
 
-async function publish(phone: Phone) {
+async function openNewEvent(phone: Phone) {
+  await phone.tapTab('Content');
+  await phone.tapTab('Upcoming events');
+  await phone.tapButton('New event');
+}
+
+async function publishItem(phone: Phone) {
   await phone.tapButton('Preview');
   await phone.tapButton('Publish');
 }
@@ -77,7 +83,7 @@ test('an editor publishes a news item with an image', async ({ openPhone }) => {
     'Title in English': title,
     'Text in English': 'Text',
   });
-  await publish(phone);
+  await publishItem(phone);
   await expect(phone.getRow(title)).toBeVisible();
   expect(await findNewsItem(title)).toMatchObject({ titleAr: 'خبر', imageUrl: expect.any(String) });
 });
@@ -85,9 +91,7 @@ test('an editor publishes a news item with an image', async ({ openPhone }) => {
 test("an editor publishes an event, with typed times as Qatar's", async ({ openPhone }) => {
   const title = createTitle();
   const phone = await openPhone({ account: await signInEditor() });
-  await phone.tapTab('Content');
-  await phone.tapTab('Upcoming events');
-  await phone.tapButton('New event');
+  await openNewEvent(phone);
   await fillInputs(phone, {
     'Title in Arabic': 'أمسية',
     'Venue in Arabic': 'كتارا',
@@ -100,13 +104,20 @@ test("an editor publishes an event, with typed times as Qatar's", async ({ openP
   });
   await phone.selectDate('Start date', '2091-05-06');
   await phone.selectDate('End date', '2091-05-06');
-  await publish(phone);
+  await publishItem(phone);
   await expect(phone.getText('Published')).toBeVisible();
   const { items } = await callApi<Schemas['EventPage']>('GET', '/events?month=2091-05');
   expect(items.find(item => item.titleEn === title)).toMatchObject({
     startsAt: '2091-05-06T16:30:00Z',
     endsAt: '2091-05-06T18:00:00Z',
   });
+});
+
+test('the end date follows the start date', async ({ openPhone }) => {
+  const phone = await openPhone({ account: await signInEditor() });
+  await openNewEvent(phone);
+  await phone.selectDate('Start date', '2091-05-06');
+  await expect(phone.getButton('End date: 6 May 2091')).toBeVisible();
 });
 
 test('a stale edit is refused until the editor chooses to overwrite', async ({ openPhone }) => {
@@ -117,7 +128,7 @@ test('a stale edit is refused until the editor chooses to overwrite', async ({ o
   const { titleAr, titleEn, bodyAr, version } = item;
   await editor.request('PUT', `/news/${item.id}`, { titleAr, titleEn, bodyAr, version, bodyEn: 'Theirs' });
   await phone.getInput('Text in English').fill('Mine');
-  await publish(phone);
+  await publishItem(phone);
   await expect(phone.getText('This was changed elsewhere')).toBeVisible();
   expect((await findNewsItem(titleEn))?.bodyEn).toBe('Theirs');
   await phone.tapButton('Publish mine');
@@ -135,7 +146,7 @@ test('an editor deletes a news item', async ({ openPhone }) => {
   expect(await findNewsItem(titleEn)).toBeUndefined();
 });
 
-test('an editor cannot read a request', async ({ openPhone }) => {
+test('an editor cannot read an application', async ({ openPhone }) => {
   const { id } = await createApplication(await Account.createApplicant(), 'submitted');
   const editor = await signInEditor();
   const phone = await openPhone({ account: editor });

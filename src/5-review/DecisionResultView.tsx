@@ -1,41 +1,47 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RequestCard } from '../2-applications/RequestCard';
-import { type Decision, type DecisionResult, useReviewQuery } from '../api/review';
+import { type Decision, useReviewQuery } from '../api/review';
+import type { Review } from '../api/types';
 import type { Action } from '../components/ActionBar';
 import type { IconName } from '../components/Icon';
 import { Screen } from '../components/Screen';
 import { Section } from '../components/Section';
+import { Skeleton } from '../components/Skeleton';
 import { StateView } from '../components/StateView';
 import { localize } from '../i18n';
-import { isolateLeftToRight, isolateText } from '../i18n/text';
+import { formatAmount } from '../i18n/numbers';
+import { isolateText } from '../i18n/text';
 import type { AppNavigation } from '../navigation/routes';
 import type { Tone } from '../theme';
 
 import { DueChip } from './DueChip';
+import { formatReviewTitle } from './reviewState';
 
-const EMBLEMS: Record<Decision, { icon: IconName; tone: Tone }> = {
+const RESULT_ICONS: Record<Decision, { icon: IconName; tone: Tone }> = {
   approve: { icon: 'checkmark', tone: 'success' },
   return: { icon: 'arrow-undo-outline', tone: 'warning' },
   reject: { icon: 'close', tone: 'error' },
 };
 
-export interface DecisionResultViewProps {
+export interface DecisionOutcome {
   decision: Decision;
-  result: DecisionResult;
+  review: Review;
+  /** Null if no other application is waiting, and undefined if the decision's response was lost. */
+  nextApplicationId?: string | null;
 }
 
-export function DecisionResultView({ decision, result }: DecisionResultViewProps): ReactElement {
-  const { t } = useTranslation();
+export function DecisionResultView({ decision, review, nextApplicationId }: DecisionOutcome): ReactElement {
   const navigation = useNavigation<AppNavigation>();
-  const { nextApplicationId, reference } = result;
+  const sentences = [describeEffect(review), ...(nextApplicationId === null ? [t('review.next.none')] : [])];
   const openReview = (applicationId: string): void => navigation.replace('ReviewDetail', { applicationId });
   const closeAction: Action = { label: t('common.done'), onPress: navigation.goBack };
 
   return (
     <Screen
+      title={formatReviewTitle(review)}
       actions={
         nextApplicationId
           ? [
@@ -46,26 +52,33 @@ export function DecisionResultView({ decision, result }: DecisionResultViewProps
       }
     >
       <StateView
-        {...EMBLEMS[decision]}
+        {...RESULT_ICONS[decision]}
         title={t(`review.${decision}.done`)}
-        message={t(nextApplicationId ? 'review.next.notified' : 'review.next.notifiedAndFinished', {
-          reference: isolateLeftToRight(reference ?? ''),
-        })}
+        message={sentences.join(' ')}
       />
       {nextApplicationId && (
-        <NextRequest id={nextApplicationId} onPress={() => openReview(nextApplicationId)} />
+        <NextApplication id={nextApplicationId} onPress={() => openReview(nextApplicationId)} />
       )}
     </Screen>
   );
 }
 
+function describeEffect({ status, feeQar }: Review): string {
+  if (status === 'awaitingPayment' && feeQar !== null) {
+    return t('review.effects.paymentDue', { amount: formatAmount(feeQar) });
+  }
+  return t(status === 'issued' ? 'review.effects.issued' : 'review.effects.notified');
+}
+
 /** Its query also prefetches the next screen. Reading an application does not assign it. */
-function NextRequest({ id, onPress }: { id: string; onPress(): void }): ReactElement | undefined {
-  const { t } = useTranslation();
-  const { data: review } = useReviewQuery(id);
+function NextApplication({ id, onPress }: { id: string; onPress(): void }): ReactElement | null {
+  const { data: review, isLoading } = useReviewQuery(id);
+  if (!review && !isLoading) {
+    return null;
+  }
   return (
-    review && (
-      <Section title={t('review.next.title')}>
+    <Section title={t('review.next.title')}>
+      {review ? (
         <RequestCard
           overline={review.reference ?? ''}
           chips={<DueChip dueInDays={review.dueInDays} />}
@@ -73,7 +86,9 @@ function NextRequest({ id, onPress }: { id: string; onPress(): void }): ReactEle
           detail={isolateText(review.applicant.fullName)}
           onPress={onPress}
         />
-      </Section>
-    )
+      ) : (
+        <Skeleton shape="cards" itemCount={1} />
+      )}
+    </Section>
   );
 }

@@ -1,69 +1,72 @@
 import { t } from 'i18next';
-import { type ReactElement, useState } from 'react';
-import { FormProvider, useWatch } from 'react-hook-form';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
 
 import { hasErrorCode } from '../api/ApiError';
-import { type Decision, type DecisionResult, useDecisionMutation } from '../api/review';
-import type { FormValues, Review } from '../api/types';
+import { type Decision, useDecisionMutation } from '../api/review';
+import type { ApplicationStatus, Review } from '../api/types';
 import type { Action } from '../components/ActionBar';
-import type { FormField } from '../components/form/formField';
 import { FormFields } from '../components/form/FormFields';
-import { showFieldErrors, useConfiguredForm } from '../components/form/useConfiguredForm';
-import { getText } from '../components/form/validation';
+import { showFieldErrors } from '../components/form/useConfiguredForm';
 import { Hint, Notice, RequestError } from '../components/Notice';
 import { Sheet } from '../components/Sheet';
 import { Text } from '../components/Text';
 import { isolateText } from '../i18n/text';
+import { useSignedInUser } from '../store/hooks';
 
-import { convertToFlagRequest, type UnsentFlag, useUnsentFlags } from './flags';
-import { useIsAssignee } from './reviewState';
-import { createCommentField, getComment, useFormatComment } from './templates/comments';
+import { createDecisionRequest, getDecisionFields } from './decisionForm';
+import type { DecisionOutcome } from './DecisionResultView';
+import { type UnsentFlag, useUnsentFlags } from './flags';
+import { getUnsentReviewKey, useIsAssignee } from './reviewState';
+import { EMPTY_COMMENT_VALUES, useFormatComment } from './templates/comments';
 import { TemplatePicker } from './templates/TemplatePicker';
+import { useUnsentForm } from './unsent/useUnsentForm';
 import { useAssignActions } from './useAssignActions';
+
+const DECISIONS_BY_STATUS: Partial<Record<ApplicationStatus, Decision>> = {
+  awaitingPayment: 'approve',
+  issued: 'approve',
+  returned: 'return',
+  rejected: 'reject',
+};
 
 interface DecisionSheetProps {
   review: Review;
   decision: Decision;
-  /** The values with which this decision's sheet was last closed. */
-  savedValues: FormValues | undefined;
-  onDecided(result: DecisionResult): void;
-  onClose(values: FormValues): void;
+  onDecided(outcome: DecisionOutcome): void;
+  onClose(): void;
 }
 
-export function DecisionSheet({
-  review,
-  decision,
-  savedValues,
-  onDecided,
-  onClose,
-}: DecisionSheetProps): ReactElement {
+export function DecisionSheet({ review, decision, onDecided, onClose }: DecisionSheetProps): ReactElement {
+  const user = useSignedInUser();
   const isAssignee = useIsAssignee(review);
-  const flags = useUnsentFlags(review.id);
-  const form = useConfiguredForm(
-    currentValues => getDecisionFields(decision, currentValues),
-    savedValues ?? { feeQar: review.definition.feeQar },
+  const flags = useUnsentFlags(review);
+  const { form, values } = useUnsentForm(
+    [...getUnsentReviewKey(review), decision],
+    currentValues => getDecisionFields(review, decision, currentValues),
+    { ...EMPTY_COMMENT_VALUES, feeQar: review.definition.feeQar },
   );
-  const values = useWatch({ control: form.control, name: 'values' });
   const mutation = useDecisionMutation(review.id, decision);
   const [assignError, setAssignError] = useState<Error | null>(null);
-  const assignActions = useAssignActions(review, {
-    onSuccess: mutation.reset,
-    onError: setAssignError,
-  });
+  const assignActions = useAssignActions(review, { onSuccess: mutation.reset, onError: setAssignError });
 
-  const sendDecision = form.handleSubmit(() => {
-    const { text, templateId } = getComment(values);
-    mutation.mutate(
-      {
-        version: review.version,
-        note: text,
-        noteTemplateId: templateId,
-        ...(decision === 'approve' && { feeQar: getText(values, 'feeQar') }),
-        ...(decision === 'return' && { flags: flags.map(convertToFlagRequest) }),
-      },
-      { onSuccess: onDecided, onError: error => showFieldErrors(form, error) },
-    );
-  });
+  // The refetch after a failure shows whether the server recorded the decision all the same.
+  const isResponseLost =
+    mutation.isError && review.reviewerId === user.id && DECISIONS_BY_STATUS[review.status] === decision;
+  const reportDecision = useEffectEvent(() => onDecided({ decision, review }));
+  useEffect(() => {
+    if (isResponseLost) {
+      reportDecision();
+    }
+  }, [isResponseLost]);
+
+  const sendDecision = form.handleSubmit(() =>
+    mutation.mutate(createDecisionRequest(review, decision, values, flags), {
+      onSuccess: result =>
+        onDecided({ decision, review: result, nextApplicationId: result.nextApplicationId }),
+      onError: error => showFieldErrors(form, error),
+    }),
+  );
   const confirmAction: Action = {
     label: t(`review.${decision}.confirm`),
     variant: decision === 'reject' ? 'destructive' : 'primary',
@@ -78,14 +81,14 @@ export function DecisionSheet({
   return (
     <Sheet
       title={t(`review.${decision}.title`)}
-      onClose={() => mutation.isPending || onClose(values)}
+      onClose={() => mutation.isPending || onClose()}
       actions={hasConflict ? assignActions : [confirmAction]}
     >
       {hasConflict && <ConflictNotice review={review} />}
       {!hasErrorCode(error, 'invalid_fields') && <RequestError error={error} />}
       {flags.length > 0 && <FlagSummary flags={flags} isSent={decision === 'return'} />}
       <FormProvider {...form}>
-        <FormFields fields={getDecisionFields(decision, values)} />
+        <FormFields fields={getDecisionFields(review, decision, values)} />
         <TemplatePicker />
       </FormProvider>
     </Sheet>
@@ -123,21 +126,4 @@ function FlagSummary({ flags, isSent }: { flags: UnsentFlag[]; isSent: boolean }
       ))}
     </Notice>
   );
-}
-
-function getDecisionFields(decision: Decision, values: FormValues): FormField[] {
-  const noteField = createCommentField(values, {
-    label: t(`review.${decision}.note`),
-    hint: t(`review.${decision}.hint`),
-    required: decision !== 'approve',
-  });
-  const feeField: FormField = {
-    key: 'feeQar',
-    type: 'text',
-    label: t('review.fee'),
-    invalidMessage: t('review.invalidFee'),
-    required: true,
-    inputProps: { inputMode: 'decimal' },
-  };
-  return decision === 'approve' ? [feeField, noteField] : [noteField];
 }

@@ -7,7 +7,7 @@ import { Hint } from '../components/Notice';
 import { isolateText } from '../i18n/text';
 import { SPACING } from '../theme';
 
-import { findFlag, type ReviewItem, useUnsentFlags } from './flags';
+import { findFlag, type ReviewItem, useUnsentFlag } from './flags';
 import { useFormatComment } from './templates/comments';
 
 /** What the previous return asked about `item`, and its current flag. */
@@ -16,7 +16,7 @@ export function ItemComments({ review, item }: { review: Review; item: ReviewIte
   const formatComment = useFormatComment();
   const previousFlag = findFlag(review.resubmission?.flags ?? [], item);
   const sentFlag = findFlag(review.flags, item);
-  const unsentFlag = findFlag(useUnsentFlags(review.id), item);
+  const unsentFlag = useUnsentFlag(review, item);
   const comment = sentFlag ? isolateText(sentFlag.comment) : unsentFlag && formatComment(unsentFlag);
 
   if (!previousFlag && !comment) {

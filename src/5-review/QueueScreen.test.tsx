@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import noop from 'lodash/noop';
 
 import { createFakeAdapters } from '../../dev/testing/fakeAdapters';
 import { createErrorReply } from '../../dev/testing/FakeApi';
@@ -10,7 +11,7 @@ import {
   storeSession,
   typeText,
 } from '../../dev/testing/renderApp';
-import { COLLEAGUE_ASSIGNMENT, FakeReviewApi, TEMPLATE } from '../../dev/testing/reviewApi';
+import { COLLEAGUE_ASSIGNMENT, FakeReviewApi } from '../../dev/testing/reviewApi';
 
 const SEARCH_LABEL = 'Reference, name or ID number';
 
@@ -39,12 +40,12 @@ describe('queue', () => {
     expect(await screen.findByText(label)).toBeOnTheScreen();
   });
 
-  it('names the colleague who holds a request', async () => {
+  it("names the assignee of a colleague's application", async () => {
     await openQueue([api.createQueueItem(COLLEAGUE_ASSIGNMENT)]);
     expect(await screen.findByText(/With .Saad Al-Kaabi/)).toBeOnTheScreen();
   });
 
-  it('names the member of a membership request', async () => {
+  it('names the member of a membership application', async () => {
     await openQueue([api.createQueueItem({ memberName: 'Hamad' })]);
     expect(await screen.findByText(/Bookshop licence · .Hamad/)).toBeOnTheScreen();
   });
@@ -54,11 +55,16 @@ describe('queue', () => {
     expect(await screen.findByText('37')).toBeOnTheScreen();
   });
 
-  it('requests the selected filter, and explains its empty list', async () => {
+  it('requests the selected filter', async () => {
+    await openQueue();
+    await pressElement('tab', 'Mine');
+    expect(api.listRequests('get', '/review/queue').at(-1).params.filter).toBe('mine');
+  });
+
+  it("shows the selected filter's empty state", async () => {
     await openQueue([]);
     await pressElement('tab', 'Mine');
-    await screen.findByText('Nothing with you');
-    expect(api.listRequests('get', '/review/queue').at(-1).params.filter).toBe('mine');
+    expect(await screen.findByText('Nothing with you')).toBeOnTheScreen();
   });
 
   it('loads again after a failure', async () => {
@@ -69,6 +75,26 @@ describe('queue', () => {
     removeRoute();
     await pressButton('Try again');
     expect(await screen.findByText('2027-000001')).toBeOnTheScreen();
+  });
+});
+
+describe('search', () => {
+  it('keeps the previous results while it loads', async () => {
+    await openQueue();
+    await screen.findByText('2027-000001');
+    api.addRoute('get', '/review/queue', () => new Promise(noop));
+    await typeText(SEARCH_LABEL, 'Noora');
+    await advanceTime(1000);
+    expect(screen.getByText('2027-000001')).toBeOnTheScreen();
+  });
+
+  it('hides the previous results when offline', async () => {
+    await openQueue();
+    await screen.findByText('2027-000001');
+    await act(async () => adapters.connectivity.setConnected(false));
+    await typeText(SEARCH_LABEL, 'Noora');
+    await advanceTime(1000);
+    expect(screen.getByText('No connection')).toBeOnTheScreen();
   });
 
   it('sends one search for consecutive keystrokes', async () => {
@@ -89,47 +115,5 @@ describe('queue', () => {
     const storedCache = await adapters.keyValueStorage.getItem('queryCache');
     expect(storedCache).toContain('"search":""');
     expect(storedCache).not.toContain('"search":"Kuwari"');
-  });
-});
-
-describe('reply templates', () => {
-  beforeEach(async () => {
-    await openQueue();
-    await pressButton('Saved replies');
-  });
-
-  it('requires both languages', async () => {
-    await pressButton('New reply');
-    await typeText('In English', 'Please sign it.');
-    await pressButton('Save');
-    expect(await screen.findByText('Fill this in')).toBeOnTheScreen();
-  });
-
-  it('asks before discarding typed text', async () => {
-    await pressButton('New reply');
-    await typeText('In English', 'Please sign it.');
-    await pressButton('Close');
-    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
-  });
-
-  it('lists the edited text', async () => {
-    api.addRoute('put', `/review/reply-templates/${TEMPLATE.id}`, ({ data }) => {
-      api.templates = [{ ...TEMPLATE, ...JSON.parse(data) }];
-      return [200, api.templates[0]];
-    });
-    await pressButton(/^The scan is blurred/);
-    await typeText('In English', 'Please scan it again.');
-    await pressButton('Save');
-    expect(await screen.findByText('Please scan it again.')).toBeOnTheScreen();
-  });
-
-  it('shows the empty state after the last one is deleted', async () => {
-    api.addRoute('delete', `/review/reply-templates/${TEMPLATE.id}`, () => {
-      api.templates = [];
-      return [204];
-    });
-    await pressButton(`Delete: ${TEMPLATE.textEn}`);
-    await pressButton('Delete');
-    expect(await screen.findByText('No saved replies')).toBeOnTheScreen();
   });
 });

@@ -25,6 +25,8 @@ export function QueueScreen({ navigation }: ScreenProps<'Queue'>): ReactElement 
   const search = useDebouncedValue(normalizeText(searchText), SEARCH_DELAY_MS);
   const query = useQueueQuery(filter, search);
   const countsQuery = useQueueCountsQuery();
+  // Offline, the previous results would pass for those of the new search.
+  const items = query.isPlaceholderData && query.isPaused ? undefined : query.data;
 
   function getEmptyState(): StateViewProps {
     if (search === '') {
@@ -69,12 +71,17 @@ export function QueueScreen({ navigation }: ScreenProps<'Queue'>): ReactElement 
         selectedKey={filter}
         onSelect={setFilter}
       />
+      {/* Key and header follow `searchText`, so that rows move on a keystroke and not under a later tap. */}
       <List
+        key={`${filter}:${searchText}`}
         skeleton="cards"
-        key={filter}
-        query={{ ...query, refetch: () => Promise.all([query.refetch(), countsQuery.refetch()]) }}
-        items={query.data}
-        header={search === '' ? <QueueCountTiles counts={countsQuery.data} /> : undefined}
+        query={{
+          ...query,
+          data: items,
+          refetch: () => Promise.all([query.refetch(), countsQuery.refetch()]),
+        }}
+        items={items}
+        header={searchText === '' ? <QueueCountTiles counts={countsQuery.data} /> : undefined}
         emptyState={getEmptyState()}
         renderItem={item => (
           <QueueCard

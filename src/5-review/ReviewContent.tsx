@@ -11,7 +11,7 @@ import { Section } from '../components/Section';
 import { Text } from '../components/Text';
 import { localize } from '../i18n';
 import { formatTimestamp } from '../i18n/dates';
-import { formatMobile } from '../i18n/numbers';
+import { formatFee, formatMobile } from '../i18n/numbers';
 import { isolateText } from '../i18n/text';
 
 import { DueChip } from './DueChip';
@@ -44,6 +44,9 @@ export function ReviewContent({ review }: { review: Review }): ReactElement {
         />
         <ValueRow label={t(`account.${applicant.idType}.idNumber`)} value={applicant.idNumber} />
         <ValueRow label={t('account.mobile')} value={formatMobile(applicant.mobile)} />
+        {review.feeQar !== null && (
+          <ValueRow label={t('review.approvedFee')} value={formatFee(review.feeQar)} />
+        )}
       </CardList>
       <Section title={t('review.answers')}>
         <ReviewAnswerList review={review} />

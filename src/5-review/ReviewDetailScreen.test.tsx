@@ -2,8 +2,16 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeAdapters } from '../../dev/testing/fakeAdapters';
 import { createErrorReply } from '../../dev/testing/FakeApi';
-import { pressButton, pressElement, renderApp, storeSession, typeText } from '../../dev/testing/renderApp';
-import { COLLEAGUE_ASSIGNMENT, FakeReviewApi, TEMPLATE } from '../../dev/testing/reviewApi';
+import {
+  advanceTime,
+  pressButton,
+  pressElement,
+  renderApp,
+  restartApp,
+  storeSession,
+  typeText,
+} from '../../dev/testing/renderApp';
+import { COLLEAGUE_ASSIGNMENT, FakeReviewApi, REVIEWER, TEMPLATE } from '../../dev/testing/reviewApi';
 
 const NOTE_LABEL = 'Note to the applicant';
 
@@ -18,6 +26,10 @@ beforeEach(async () => {
 async function openReview(overrides = {}) {
   api.updateReview(overrides);
   await renderApp(adapters);
+  await navigateToReview();
+}
+
+async function navigateToReview() {
   await pressElement('tab', 'Queue');
   await pressButton(/Bookshop licence/);
   await screen.findByText('Answers');
@@ -93,7 +105,7 @@ describe('flags', () => {
     expect(await screen.findByText(/sent only if you return/)).toBeOnTheScreen();
   });
 
-  it('offers none on a request that a colleague holds', async () => {
+  it('offers none if a colleague is the assignee', async () => {
     await openReview(COLLEAGUE_ASSIGNMENT);
     expect(screen.getByRole('button', { name: 'Take over' })).toBeOnTheScreen();
     expect(screen.queryByLabelText('Flag: Shop name')).toBeNull();
@@ -140,7 +152,34 @@ describe('decision', () => {
     expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('See the flags.');
   });
 
-  it('offers no next request when none is waiting', async () => {
+  it('shows the result of a decision whose response was lost', async () => {
+    await openReview();
+    api.addRoute('post', '/review/applications/*/return', () => {
+      api.updateReview({ status: 'returned' });
+      return [504];
+    });
+    await sendReturn();
+    expect(await screen.findByText('Request returned')).toBeOnTheScreen();
+  });
+
+  it('asks before leaving with an unsent note', async () => {
+    await openReview();
+    await pressButton('Return');
+    await typeText(NOTE_LABEL, 'Half a sentence');
+    await pressButton('Close');
+    await pressButton('Back');
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('leaves without a question after a sheet was only opened', async () => {
+    await openReview();
+    await pressButton('Approve');
+    await pressButton('Close');
+    await pressButton('Back');
+    expect(await screen.findByText('Decided today')).toBeOnTheScreen();
+  });
+
+  it('offers no next application when none is waiting', async () => {
     await openReview();
     await sendReturn();
     expect(await screen.findByText(/No other request is waiting/)).toBeOnTheScreen();
@@ -154,6 +193,100 @@ describe('decision', () => {
     await pressButton('Done');
     expect(await screen.findByText('Decided today')).toBeOnTheScreen();
   });
+});
+
+describe('fee', () => {
+  it('requires a note if it is changed', async () => {
+    await openReview();
+    await pressButton('Approve');
+    await typeText('Fee in QAR', '٢٠٠');
+    await pressButton('Confirm approval');
+    expect(await screen.findByText('Fill this in')).toBeOnTheScreen();
+  });
+
+  it('needs no note if it is retyped in Arabic digits', async () => {
+    await openReview();
+    await pressButton('Approve');
+    await typeText('Fee in QAR', '١٥٠');
+    expect(screen.getByText(`${NOTE_LABEL} (optional)`)).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{ status: 'awaitingPayment', feeQar: '1200.50' }, /asked to pay QAR 1,200.50/],
+    [{ status: 'issued', feeQar: '0.00' }, /The licence is issued/],
+  ])('states the effect of an approval with %j', async (reviewOverrides, expectedMessage) => {
+    await openReview();
+    api.addRoute('post', '/review/applications/*/approve', () => {
+      api.updateReview(reviewOverrides);
+      return [200, { ...api.review, nextApplicationId: null }];
+    });
+    await pressButton('Approve');
+    await pressButton('Confirm approval');
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('is shown on an approved application', async () => {
+    await openReview({ status: 'awaitingPayment', feeQar: '200.00' });
+    expect(screen.getByText('QAR 200.00')).toBeOnTheScreen();
+  });
+});
+
+describe('unsent input', () => {
+  async function expireSessionOnReturn() {
+    const removeRoutes = ['/auth/refresh', '/review/applications/*/return'].map(path =>
+      api.addRoute('post', path, () => createErrorReply(401, 'session_expired')),
+    );
+    await sendReturn();
+    await screen.findByText('Please sign in again');
+    removeRoutes.forEach(removeRoute => removeRoute());
+  }
+
+  async function restartAndOpenReview() {
+    // The query cache is written once a second.
+    await advanceTime(5000);
+    await restartApp(adapters);
+    await navigateToReview();
+  }
+
+  beforeEach(async () => {
+    await openReview();
+    await flagShopName();
+  });
+
+  it('can be sent after a session expiry', async () => {
+    await expireSessionOnReturn();
+    await pressButton('Continue with Google');
+    await restartAndOpenReview();
+    await pressButton('Return');
+    await pressButton('Return request');
+    await screen.findByText('Request returned');
+    expect(getReturnBody()).toMatchObject({ note: 'See the flags.', flags: [{ key: 'shop_name' }] });
+  });
+
+  it('is hidden from another reviewer on the same phone', async () => {
+    await expireSessionOnReturn();
+    api.user = { ...REVIEWER, id: COLLEAGUE_ASSIGNMENT.reviewerId };
+    api.updateReview(COLLEAGUE_ASSIGNMENT);
+    await pressButton('Continue with Google');
+    await restartAndOpenReview();
+    expect(await screen.findByLabelText('Flag: Shop name')).toBeOnTheScreen();
+  });
+
+  it('is restored after a restart', async () => {
+    await restartAndOpenReview();
+    expect(await screen.findByText(/Use the registered name/)).toBeOnTheScreen();
+  });
+
+  it('does not carry over to a resubmission', async () => {
+    api.updateReview({ lastSubmittedAt: '2027-01-11T06:00:00Z' });
+    await restartAndOpenReview();
+    expect(await screen.findByLabelText('Flag: Shop name')).toBeOnTheScreen();
+  });
+});
+
+it('explains that the application was withdrawn', async () => {
+  await openReview({ status: 'withdrawn' });
+  expect(screen.getByText('The applicant withdrew this request')).toBeOnTheScreen();
 });
 
 it('warns of a membership in another account', async () => {

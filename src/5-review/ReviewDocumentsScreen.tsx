@@ -9,7 +9,7 @@ import type { ApplicationDocument, Review } from '../api/types';
 import { IconButton } from '../components/Button';
 import { FileView } from '../components/FileView';
 import { FilterTabs } from '../components/FilterTabs';
-import { QueryView } from '../components/QueryView';
+import { QueryPlaceholder } from '../components/QueryView';
 import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
 import { useAnnouncement } from '../components/useAnnouncement';
@@ -40,9 +40,7 @@ export function ReviewDocumentsScreen({ navigation, route }: ScreenProps<'Review
   if (!review || !page) {
     return (
       <Screen query={query}>
-        <QueryView query={query} skeleton="page">
-          {() => null}
-        </QueryView>
+        <QueryPlaceholder query={query} skeleton="page" />
       </Screen>
     );
   }

@@ -26,6 +26,9 @@ export function ReviewNotices({ review }: { review: Review }): ReactElement {
           message={t('review.assignment.takeOverHint')}
         />
       )}
+      {status === 'withdrawn' && (
+        <Notice tone="neutral" title={t('review.withdrawn.title')} message={t('review.withdrawn.message')} />
+      )}
       {overlaps.length > 0 && (
         <Notice tone="warning" title={t('review.overlap.title')} message={overlaps.join('\n')} />
       )}

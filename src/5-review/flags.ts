@@ -1,10 +1,11 @@
-import { useSyncExternalStore } from 'react';
+import type { QueryKey } from '@tanstack/react-query';
 
-import type { DocDef, FieldDef, Schemas } from '../api/types';
-import { ObservableMap } from '../drafts/ObservableMap';
+import type { DocDef, FieldDef, FormValues, Review, Schemas } from '../api/types';
 import { localize } from '../i18n';
 
-import type { Comment } from './templates/comments';
+import { getUnsentReviewKey } from './reviewState';
+import { type Comment, getComment, hasComment } from './templates/comments';
+import { useUnsentInputSelector, useUnsentInputStore } from './unsent/unsentInput';
 
 /** A field or a document slot of the application. */
 export interface ReviewItem {
@@ -14,11 +15,6 @@ export interface ReviewItem {
 }
 
 export interface UnsentFlag extends ReviewItem, Comment {}
-
-const NO_FLAGS: UnsentFlag[] = [];
-
-/** By application id. The detail screen and the document viewer edit the same flags. */
-const unsentFlags = new ObservableMap<UnsentFlag[]>();
 
 export function createReviewItem(target: ReviewItem['target'], definition: FieldDef | DocDef): ReviewItem {
   return { target, key: definition.key, label: localize(definition, 'label') };
@@ -31,19 +27,27 @@ export function findFlag<Flag extends Omit<ReviewItem, 'label'>>(
   return flags.find(flag => flag.target === target && flag.key === key);
 }
 
-export function useUnsentFlags(applicationId: string): UnsentFlag[] {
-  return useSyncExternalStore(unsentFlags.subscribe, () => unsentFlags.get(applicationId) ?? NO_FLAGS);
+export function getUnsentFlagKey(review: Review, { target, key }: ReviewItem): QueryKey {
+  return [...getUnsentReviewKey(review), target, key];
 }
 
-/** Replaces the flag of `item`, or removes it if `comment` is null. */
-export function setUnsentFlag(applicationId: string, item: ReviewItem, comment: Comment | null): void {
-  const flags = unsentFlags.get(applicationId) ?? NO_FLAGS;
-  const otherFlags = flags.filter(flag => flag !== findFlag(flags, item));
-  unsentFlags.set(applicationId, comment ? [...otherFlags, { ...item, ...comment }] : otherFlags);
+export function useUnsentFlag(review: Review, item: ReviewItem): UnsentFlag | undefined {
+  const values = useUnsentInputSelector(store => store.getInput<FormValues>(getUnsentFlagKey(review, item)));
+  return createUnsentFlag(item, values);
 }
 
-export function clearUnsentFlags(applicationId: string): void {
-  unsentFlags.delete(applicationId);
+/** Returns the flags in form order. Unlike `useUnsentFlag`, it does not subscribe to changes. */
+export function useUnsentFlags(review: Review): UnsentFlag[] {
+  const { getInput } = useUnsentInputStore();
+  const items = [
+    ...review.definition.fields.map(field => createReviewItem('field', field)),
+    ...review.definition.requiredDocs.map(slot => createReviewItem('document', slot)),
+  ];
+  return items.flatMap(item => createUnsentFlag(item, getInput(getUnsentFlagKey(review, item))) ?? []);
+}
+
+function createUnsentFlag(item: ReviewItem, values: FormValues | undefined): UnsentFlag | undefined {
+  return values && hasComment(values) ? { ...item, ...getComment(values) } : undefined;
 }
 
 export function convertToFlagRequest({ target, key, text, templateId }: UnsentFlag): Schemas['FlagRequest'] {

@@ -1,10 +1,23 @@
+import type { QueryKey } from '@tanstack/react-query';
+import { t } from 'i18next';
+
 import type { Review, Schemas } from '../api/types';
+import { isolateLeftToRight } from '../i18n/text';
 import { useSignedInUser } from '../store/hooks';
 
 /** Whether the signed-in reviewer can flag and decide `review`. */
 export function useIsAssignee({ status, reviewerId }: Review): boolean {
   const user = useSignedInUser();
   return status === 'underReview' && reviewerId === user.id;
+}
+
+/** The key prefix of the unsent flags and notes. They do not carry over to a resubmission. */
+export function getUnsentReviewKey({ id, lastSubmittedAt }: Review): QueryKey {
+  return ['review', id, lastSubmittedAt];
+}
+
+export function formatReviewTitle({ reference }: Review): string {
+  return t('review.title', { reference: isolateLeftToRight(reference ?? '') });
 }
 
 export function findDocumentChange(review: Review, docKey: string): Schemas['DocumentChange'] | undefined {

@@ -22,7 +22,7 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactE
   const { calendar, permissions } = useAdapters();
   const query = omitDeletedItem(useEventQuery(route.params.eventId));
   const event = query.data;
-  const addition = useMutation({
+  const calendarMutation = useMutation({
     mutationFn: (item: EventItem) =>
       calendar.addEvent({
         title: localize(item, 'title'),
@@ -36,7 +36,7 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactE
   });
 
   function openSettings(): void {
-    addition.reset();
+    calendarMutation.reset();
     void permissions.openSettings();
   }
 
@@ -59,8 +59,8 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactE
               {
                 label: t('content.addToCalendar'),
                 icon: 'calendar-outline',
-                isBusy: addition.isPending,
-                onPress: () => addition.mutate(event),
+                isBusy: calendarMutation.isPending,
+                onPress: () => calendarMutation.mutate(event),
               },
             ]
           : []
@@ -69,10 +69,10 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactE
       <QueryView query={query} skeleton="article">
         {item => <EventArticle item={item} />}
       </QueryView>
-      {addition.data === 'denied' && (
+      {calendarMutation.data === 'denied' && (
         <Sheet
           title={t('content.calendarDeniedTitle')}
-          onClose={addition.reset}
+          onClose={calendarMutation.reset}
           actions={[{ label: t('common.openSettings'), onPress: openSettings }]}
         >
           <Text color="textSecondary">{t('content.calendarDeniedMessage')}</Text>

@@ -17,7 +17,7 @@ interface ShareButtonProps {
 export function ShareButton({ title, text, link }: ShareButtonProps): ReactElement {
   const { t } = useTranslation();
   const { sharing } = useAdapters();
-  const share = useMutation({
+  const shareMutation = useMutation({
     mutationFn: () => sharing.shareText(title, [title, text, createDeepLink(link)].join('\n\n')),
     onError: showErrorToast,
   });
@@ -25,8 +25,8 @@ export function ShareButton({ title, text, link }: ShareButtonProps): ReactEleme
     <IconButton
       icon="share-outline"
       label={t('content.share')}
-      isDisabled={share.isPending}
-      onPress={share.mutate}
+      isDisabled={shareMutation.isPending}
+      onPress={shareMutation.mutate}
     />
   );
 }

@@ -11,6 +11,6 @@ export function getNoEventsState(filter: EventFilter): StateViewProps {
   return {
     icon: 'calendar-outline',
     title: t(filter === 'upcoming' ? 'content.noUpcomingEvents' : 'content.noEvents'),
-    message: t('content.noEventsMessage'),
+    message: t(filter === 'past' ? 'content.noPastEventsMessage' : 'content.noEventsMessage'),
   };
 }

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 
 import type { EventItem } from '../api/content';
+import type { Language } from '../api/types';
 import {
   convertToQatarTime,
   formatShortDate,
@@ -8,6 +9,10 @@ import {
   formatUtcFields,
   getCalendarDate,
 } from '../i18n/dates';
+import { LOCALES } from '../i18n/languages';
+import { normalizeDigits } from '../i18n/text';
+
+const LONG_DATE_OPTIONS = { day: 'numeric', month: 'long', year: 'numeric' } as const;
 
 export type Schedule = Pick<EventItem, 'startsAt' | 'endsAt'>;
 
@@ -31,14 +36,25 @@ export function formatSchedule({ startsAt, endsAt }: Schedule): string {
 }
 
 /** `Thursday, 4 March 2027, 19:00` */
-export function formatEventTime(timestamp: string): string {
-  const date = formatUtcFields(convertToQatarTime(timestamp), {
-    weekday: 'long',
-    day: 'numeric',
-    month: 'long',
-    year: 'numeric',
-  });
-  return t('common.dateAt', { date, time: formatTime(timestamp) });
+export function formatEventTime(timestamp: string, language: Language): string {
+  const date = formatInLanguage(timestamp, language, { ...LONG_DATE_OPTIONS, weekday: 'long' });
+  const time = formatInLanguage(timestamp, language, { hour: 'numeric', minute: '2-digit' });
+  return t('common.dateAt', { date, time: time.replace(' ', '\u00A0'), lng: language });
+}
+
+/** `4 March 2027` */
+export function formatPublicationDate(timestamp: string, language: Language): string {
+  return formatInLanguage(timestamp, language, LONG_DATE_OPTIONS);
+}
+
+/** Formats Qatar's local time in `language`, which need not be the app's. */
+function formatInLanguage(
+  timestamp: string,
+  language: Language,
+  options: Intl.DateTimeFormatOptions,
+): string {
+  const formatter = new Intl.DateTimeFormat(LOCALES[language], { ...options, timeZone: 'UTC' });
+  return normalizeDigits(formatter.format(convertToQatarTime(timestamp)));
 }
 
 /** Formats `YYYY-MM`, with the year unless it is the current one. */

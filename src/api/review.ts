@@ -1,4 +1,4 @@
-import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 
 import { useApiClient } from './ApiClient';
 import { type Mutation, type PagedQuery, useUserMutation, useUserPagedQuery, useUserQuery } from './queries';
@@ -8,6 +8,7 @@ export type QueueItem = Schemas['QueueItem'];
 export type QueueFilter = Schemas['QueueFilter'];
 export type QueueCounts = Schemas['QueueCounts'];
 export type Decision = 'approve' | 'return' | 'reject';
+export type DecisionRequest = Schemas['ApprovalRequest'] & Schemas['ReturnRequest'];
 export type DecisionResult = Schemas['DecisionResponse'];
 export type ReplyTemplate = Schemas['ReplyTemplateResponse'];
 
@@ -15,18 +16,20 @@ const MAX_SEARCH_LENGTH = 200;
 
 /** Each search and each review adds a cache entry, so they stay in memory and expire. */
 const TRANSIENT_QUERY_OPTIONS = { gcTime: 10 * 60_000, meta: { isPersisted: false } };
+const SEARCH_QUERY_OPTIONS = { ...TRANSIENT_QUERY_OPTIONS, placeholderData: keepPreviousData };
 
 function getReviewKey({ id }: { id: string }): QueryKey {
   return ['review', id];
 }
 
+/** While a search loads, `data` holds the previous results. */
 export function useQueueQuery(filter: QueueFilter, search: string): PagedQuery<QueueItem> {
   const api = useApiClient();
   const query = { filter, search: [...search].slice(0, MAX_SEARCH_LENGTH).join('') };
   return useUserPagedQuery(
     ['queue', query],
     cursor => api.request('get', '/review/queue', { query: { ...query, cursor } }),
-    search === '' ? {} : TRANSIENT_QUERY_OPTIONS,
+    search === '' ? {} : SEARCH_QUERY_OPTIONS,
   );
 }
 
@@ -67,7 +70,7 @@ export function useReassignMutation(): Mutation<Review, Review> {
 export function useDecisionMutation(
   id: string,
   decision: Decision,
-): Mutation<DecisionResult, Schemas['ApprovalRequest'] & Schemas['ReturnRequest']> {
+): Mutation<DecisionResult, DecisionRequest> {
   const api = useApiClient();
   return useUserMutation(
     body =>

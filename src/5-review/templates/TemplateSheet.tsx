@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import { type ReactElement, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,15 +7,21 @@ import { type ReplyTemplate, useSaveReplyTemplateMutation } from '../../api/revi
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import type { FormField } from '../../components/form/formField';
 import { FormFields } from '../../components/form/FormFields';
-import { showFieldErrors, useConfiguredForm } from '../../components/form/useConfiguredForm';
+import { showFieldErrors } from '../../components/form/useConfiguredForm';
 import { getText } from '../../components/form/validation';
 import { RequestError } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { showToast } from '../../components/toast';
+import { useUnsentInputStore } from '../unsent/unsentInput';
+import { useUnsentForm } from '../unsent/useUnsentForm';
 
 import { MAX_COMMENT_LENGTH } from './comments';
+import { getInputStyle } from './getInputStyle';
 
-const TEXT_KEYS = ['textAr', 'textEn'] as const;
+const TEXT_FIELDS = [
+  { key: 'textAr', language: 'ar' },
+  { key: 'textEn', language: 'en' },
+] as const;
 
 interface TemplateSheetProps {
   /** Undefined for a new template. */
@@ -24,30 +31,40 @@ interface TemplateSheetProps {
 
 export function TemplateSheet({ template, onClose }: TemplateSheetProps): ReactElement {
   const { t } = useTranslation();
-  const fields = TEXT_KEYS.map<FormField>(key => ({
+  const fields = TEXT_FIELDS.map<FormField>(({ key, language }) => ({
     key,
     type: 'text',
     label: t(`review.templates.${key}`),
     required: true,
     maxLength: MAX_COMMENT_LENGTH,
-    inputProps: {
-      style: {
-        textAlign: key === 'textAr' ? 'right' : 'left',
-        writingDirection: key === 'textAr' ? 'rtl' : 'ltr',
-      },
-    },
+    inputProps: { style: getInputStyle(language) },
   }));
-  const form = useConfiguredForm(fields, { textAr: template?.textAr ?? '', textEn: template?.textEn ?? '' });
-  const { isDirty } = form.formState;
+  const inputKey = ['replyTemplate', template?.id ?? 'new'];
+  const initialValues = { textAr: template?.textAr ?? '', textEn: template?.textEn ?? '' };
+  const { form, values } = useUnsentForm(inputKey, fields, initialValues);
+  const { removeInputs } = useUnsentInputStore();
   const mutation = useSaveReplyTemplateMutation(template?.id);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
-  const saveTemplate = form.handleSubmit(({ values }) =>
+  function removeInputAndClose(): void {
+    removeInputs(inputKey);
+    onClose();
+  }
+
+  function requestClose(): void {
+    if (isEqual(values, initialValues)) {
+      onClose();
+    } else if (!mutation.isPending) {
+      setIsConfirmingDiscard(true);
+    }
+  }
+
+  const saveTemplate = form.handleSubmit(() =>
     mutation.mutate(
       { textAr: getText(values, 'textAr'), textEn: getText(values, 'textEn') },
       {
         onSuccess() {
-          onClose();
+          removeInputAndClose();
           showToast(t('review.templates.saved'));
         },
         onError: error => showFieldErrors(form, error),
@@ -58,7 +75,7 @@ export function TemplateSheet({ template, onClose }: TemplateSheetProps): ReactE
   return (
     <Sheet
       title={t(template ? 'review.templates.edit' : 'review.templates.add')}
-      onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+      onClose={requestClose}
       actions={[
         {
           label: t('common.save'),
@@ -76,7 +93,7 @@ export function TemplateSheet({ template, onClose }: TemplateSheetProps): ReactE
         <ConfirmSheet
           title={t('common.discardTitle')}
           message={t('common.discardMessage')}
-          action={{ label: t('common.discard'), onPress: onClose }}
+          action={{ label: t('common.discard'), onPress: removeInputAndClose }}
           onClose={() => setIsConfirmingDiscard(false)}
         />
       )}

@@ -8,6 +8,7 @@ import { localize } from '../../i18n';
 import { isolateText } from '../../i18n/text';
 
 export const MAX_COMMENT_LENGTH = 2000;
+export const EMPTY_COMMENT_VALUES: FormValues = { templateId: '', note: '' };
 
 /** A decision's note or a flag's comment: a reply template, typed text, or both. */
 export interface Comment {
@@ -17,10 +18,6 @@ export interface Comment {
 
 export function getComment(values: FormValues): Comment {
   return { templateId: getText(values, 'templateId') || null, text: getText(values, 'note') };
-}
-
-export function convertToFormValues(comment: Comment | undefined): FormValues {
-  return { templateId: comment?.templateId ?? '', note: comment?.text ?? '' };
 }
 
 export function hasComment(values: FormValues): boolean {

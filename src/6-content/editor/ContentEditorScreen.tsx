@@ -1,78 +1,86 @@
-import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { v4 as createUuid } from 'uuid';
 
+import { useUnsentInputStore } from '../../5-review/unsent/unsentInput';
+import { UnsentInputGuard } from '../../5-review/unsent/UnsentInputGuard';
 import type { ContentItem, ContentKind } from '../../api/content';
 import { type ContentRequest, useUploadImageMutation } from '../../api/contentEditing';
 import { IconButton } from '../../components/Button';
-import { DiscardGuard } from '../../components/DiscardGuard';
 import { FormFields } from '../../components/form/FormFields';
-import { useConfiguredForm } from '../../components/form/useConfiguredForm';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { showToast } from '../../components/toast';
-import type { ScreenProps } from '../../navigation/routes';
+import { useOpenTab } from '../../components/useOpenTab';
+import type { ContentFilter, ScreenProps } from '../../navigation/routes';
+import { getEventStatus } from '../schedule';
 
-import { createContentRequest, getFieldGroups, getInitialValues } from './contentForm';
+import { createContentRequest, getFieldGroups } from './contentForm';
 import { DeleteContentSheet } from './DeleteContentSheet';
-import { ImageField, type SelectedImage } from './ImageField';
+import { ImageField } from './ImageField';
 import { PreviewSheet } from './PreviewSheet';
+import { useContentDraft } from './useContentDraft';
 
-export function ContentEditorScreen({ navigation, route }: ScreenProps<'ContentEditor'>): ReactElement {
+export function ContentEditorScreen({ route }: ScreenProps<'ContentEditor'>): ReactElement {
   const { kind, item } = route.params;
+  const [latestItem, setLatestItem] = useState<ContentItem>();
   return (
     <ContentEditor
-      key={item?.version}
+      key={latestItem?.version}
       kind={kind}
-      item={item}
-      onLoadLatest={latestItem => navigation.setParams({ item: latestItem })}
+      item={latestItem ?? item}
+      onLoadLatest={setLatestItem}
     />
   );
 }
 
 interface ContentEditorProps {
   kind: ContentKind;
-  /** The version that editing started from. Without it, the item is new. */
-  item?: ContentItem;
+  /** Undefined for a new item. */
+  item: ContentItem | undefined;
   onLoadLatest(item: ContentItem): void;
+}
+
+interface EditOutcome {
+  action: 'published' | 'deleted';
+  item: ContentItem;
 }
 
 function ContentEditor({ kind, item, onLoadLatest }: ContentEditorProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const groups = getFieldGroups(kind);
-  const fields = groups.flatMap(group => group.fields);
-  const form = useConfiguredForm(fields, getInitialValues(fields, item));
-  const upload = useUploadImageMutation();
-  // A retried first save reuses the id, so it creates one item.
-  const [id] = useState(() => item?.id ?? createUuid());
-  const [image, setImage] = useState<SelectedImage>({
-    imageId: item?.imageId ?? null,
-    imageUrl: item?.imageUrl ?? null,
-  });
+  const openTab = useOpenTab();
+  const { removeInputs } = useUnsentInputStore();
+  const { draft, draftKey, form, isRestored, setImage } = useContentDraft(kind, item);
+  const uploadMutation = useUploadImageMutation();
   const [previewedRequest, setPreviewedRequest] = useState<ContentRequest | null>(null);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const [outcome, setOutcome] = useState<'published' | 'deleted' | null>(null);
-  const hasChanges = form.formState.isDirty || image.imageId !== (item?.imageId ?? null);
+  const [outcome, setOutcome] = useState<EditOutcome | null>(null);
 
+  const showOutcome = useEffectEvent((shownOutcome: EditOutcome) => {
+    openTab('Content', { filter: getContentFilter(shownOutcome.item) });
+    showToast(t(`content.editor.${shownOutcome.action}`));
+  });
   // Leaves after the render that closes the sheets and releases the discard guard.
   useEffect(() => {
     if (outcome) {
-      navigation.goBack();
-      showToast(t(`content.editor.${outcome}`));
+      showOutcome(outcome);
     }
-  }, [navigation, outcome, t]);
+  }, [outcome]);
+
+  function finishEditing(editOutcome: EditOutcome): void {
+    removeInputs(draftKey);
+    setOutcome(editOutcome);
+  }
 
   const openPreview = form.handleSubmit(({ values }) => {
-    const request = createContentRequest(kind, values, image.imageId);
+    const request = createContentRequest(kind, values, draft.image.imageId);
     if ('startsAt' in request && Date.parse(request.endsAt) <= Date.parse(request.startsAt)) {
       form.setError('values.endTime', { type: 'before_start' }, { shouldFocus: true });
     } else {
       Keyboard.dismiss();
-      setPreviewedRequest({ ...request, version: item?.version });
+      setPreviewedRequest({ ...request, version: draft.version });
     }
   });
 
@@ -93,14 +101,21 @@ function ContentEditor({ kind, item, onLoadLatest }: ContentEditorProps): ReactE
         {
           label: t('content.editor.preview'),
           icon: 'eye-outline',
-          isDisabled: upload.isPending,
+          isDisabled: uploadMutation.isPending,
           onPress: openPreview,
         },
       ]}
     >
-      <ImageField image={image} upload={upload} onChange={setImage} />
+      {isRestored && (
+        <Notice
+          tone="info"
+          title={t('content.editor.restored.title')}
+          message={t('content.editor.restored.message')}
+        />
+      )}
+      <ImageField image={draft.image} uploadMutation={uploadMutation} onChange={setImage} />
       <FormProvider {...form}>
-        {groups.map(group => (
+        {getFieldGroups(kind).map(group => (
           <Section key={group.title} title={group.title}>
             <FormFields fields={group.fields} />
           </Section>
@@ -108,12 +123,15 @@ function ContentEditor({ kind, item, onLoadLatest }: ContentEditorProps): ReactE
       </FormProvider>
       {previewedRequest && !outcome && (
         <PreviewSheet
-          id={id}
+          id={draft.id}
           request={previewedRequest}
-          imageUrl={image.imageUrl}
+          imageUrl={draft.image.imageUrl}
           publishedAt={item && 'publishedAt' in item ? item.publishedAt : new Date().toISOString()}
-          onPublished={() => setOutcome('published')}
-          onLoadLatest={onLoadLatest}
+          onPublished={publishedItem => finishEditing({ action: 'published', item: publishedItem })}
+          onLoadLatest={latestItem => {
+            removeInputs(draftKey);
+            onLoadLatest(latestItem);
+          }}
           onClose={() => setPreviewedRequest(null)}
         />
       )}
@@ -121,11 +139,19 @@ function ContentEditor({ kind, item, onLoadLatest }: ContentEditorProps): ReactE
         <DeleteContentSheet
           kind={kind}
           item={item}
-          onDeleted={() => setOutcome('deleted')}
+          onDeleted={() => finishEditing({ action: 'deleted', item })}
           onClose={() => setIsConfirmingDeletion(false)}
         />
       )}
-      <DiscardGuard hasUnsavedChanges={hasChanges && !outcome} />
+      <UnsentInputGuard keyPrefix={draftKey} />
     </Screen>
   );
+}
+
+/** Returns the filter of the Content tab that lists `item`. */
+function getContentFilter(item: ContentItem): ContentFilter {
+  if (!('startsAt' in item)) {
+    return 'news';
+  }
+  return getEventStatus(item) === 'ended' ? 'past' : 'upcoming';
 }

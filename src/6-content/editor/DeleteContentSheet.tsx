@@ -21,19 +21,19 @@ export function DeleteContentSheet({
   onClose,
 }: DeleteContentSheetProps): ReactElement {
   const { t } = useTranslation();
-  const deletion = useDeleteContentMutation(kind, item.id);
+  const mutation = useDeleteContentMutation(kind, item.id);
   return (
     <ConfirmSheet
       title={t(`content.editor.deleteTitle.${kind}`)}
       message={t('content.editor.deleteMessage', { title: isolateText(localize(item, 'title')) })}
       action={{
         label: t('content.editor.delete'),
-        isBusy: deletion.isPending,
+        isBusy: mutation.isPending,
         requiresConnection: true,
-        onPress: () => deletion.mutate(item.version, { onSuccess: onDeleted }),
+        onPress: () => mutation.mutate(item.version, { onSuccess: onDeleted }),
       }}
-      error={deletion.error}
-      onClose={onClose}
+      error={mutation.error}
+      onClose={() => mutation.isPending || onClose()}
     />
   );
 }

@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ContentItem } from '../../api/content';
 import type { useUploadImageMutation } from '../../api/contentEditing';
 import { ActionBar } from '../../components/ActionBar';
-import { LinkButton } from '../../components/Button';
+import { IconButton } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { ErrorMessage, RequestError } from '../../components/Notice';
+import { Row } from '../../components/Row';
 import type { FileSource } from '../../platform/adapters';
-import { RADIUS } from '../../theme';
+import { PILL_RADIUS, RADIUS, SPACING, useColors } from '../../theme';
 import { ContentImage } from '../ContentImage';
 
 const SOURCES = [
@@ -20,16 +22,17 @@ export type SelectedImage = Pick<ContentItem, 'imageId' | 'imageUrl'>;
 
 interface ImageFieldProps {
   image: SelectedImage;
-  upload: ReturnType<typeof useUploadImageMutation>;
+  uploadMutation: ReturnType<typeof useUploadImageMutation>;
   onChange(image: SelectedImage): void;
 }
 
-export function ImageField({ image, upload, onChange }: ImageFieldProps): ReactElement {
+export function ImageField({ image, uploadMutation, onChange }: ImageFieldProps): ReactElement {
   const { t } = useTranslation();
+  const colors = useColors();
 
   function pickImage(source: FileSource): void {
-    if (!upload.isPending) {
-      upload.mutate(source, {
+    if (!uploadMutation.isPending) {
+      uploadMutation.mutate(source, {
         onSuccess: result =>
           typeof result === 'object' && onChange({ imageId: result.id, imageUrl: result.imageUrl }),
       });
@@ -37,34 +40,55 @@ export function ImageField({ image, upload, onChange }: ImageFieldProps): ReactE
   }
 
   return (
-    <>
-      <ContentImage
-        url={image.imageUrl}
-        style={[styles.image, image.imageId === null && styles.emptyImage]}
-      />
+    <Card style={styles.card}>
+      {image.imageId === null ? (
+        <View style={styles.description}>
+          <Row
+            icon="image-outline"
+            title={t('content.editor.image')}
+            subtitle={t('content.editor.imageHint')}
+          />
+        </View>
+      ) : (
+        <View>
+          <ContentImage url={image.imageUrl} style={styles.image} />
+          <IconButton
+            icon="close"
+            color="text"
+            label={t('content.editor.removeImage')}
+            onPress={() => onChange({ imageId: null, imageUrl: null })}
+            style={[
+              styles.removeButton,
+              { backgroundColor: colors.surface, borderColor: colors.inputBorder },
+            ]}
+          />
+        </View>
+      )}
       <ActionBar
         actions={SOURCES.map(({ source, icon }) => ({
           label: t(`applications.sources.${source}`),
           icon,
           variant: 'neutral',
-          isBusy: upload.isPending && upload.variables === source,
+          isBusy: uploadMutation.isPending && uploadMutation.variables === source,
           requiresConnection: true,
           onPress: () => pickImage(source),
         }))}
       />
-      <RequestError error={upload.error} />
-      {upload.data === 'denied' && <ErrorMessage message={t('content.editor.photosDenied')} />}
-      {image.imageId !== null && (
-        <LinkButton
-          label={t('content.editor.removeImage')}
-          onPress={() => onChange({ imageId: null, imageUrl: null })}
-        />
-      )}
-    </>
+      <RequestError error={uploadMutation.error} />
+      {uploadMutation.data === 'denied' && <ErrorMessage message={t('content.editor.photosDenied')} />}
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
+  description: { marginVertical: -SPACING.md },
   image: { borderRadius: RADIUS },
-  emptyImage: { aspectRatio: 3 },
+  removeButton: {
+    position: 'absolute',
+    top: SPACING.sm,
+    end: SPACING.sm,
+    borderWidth: 1,
+    borderRadius: PILL_RADIUS,
+  },
 });

@@ -22,7 +22,7 @@ interface PreviewSheetProps {
   request: ContentRequest;
   imageUrl: string | null;
   publishedAt: string;
-  onPublished(): void;
+  onPublished(item: ContentItem): void;
   onLoadLatest(item: ContentItem): void;
   onClose(): void;
 }
@@ -39,45 +39,52 @@ export function PreviewSheet({
 }: PreviewSheetProps): ReactElement {
   const { t } = useTranslation();
   const [language, setLanguage] = useState<Language>(getLanguage());
-  const save = useSaveContentMutation(id);
-  const latest = useFetchLatestContentMutation('startsAt' in request ? 'events' : 'news', id);
+  const saveMutation = useSaveContentMutation(id);
+  const fetchMutation = useFetchLatestContentMutation('startsAt' in request ? 'events' : 'news', id);
   // Undefined without a conflict, and null if the item was deleted elsewhere.
-  const latestItem = latest.data;
+  const latestItem = fetchMutation.data;
   const shownItem = latestItem ?? { ...request, imageUrl, publishedAt };
-  const failure = isConflict(save.error) ? latest.error : save.error;
-  const conflict = latestItem ? 'changed' : 'removed';
+  const shownError = isConflict(saveMutation.error) ? fetchMutation.error : saveMutation.error;
+  const conflictKind = latestItem ? 'changed' : 'removed';
 
-  function publish(): void {
-    save.mutate(latestItem === undefined ? request : { ...request, version: latestItem?.version }, {
+  function publishItem(): void {
+    saveMutation.mutate(latestItem === undefined ? request : { ...request, version: latestItem?.version }, {
       onSuccess: onPublished,
-      onError: error => isConflict(error) && latest.mutate(),
+      onError: error => isConflict(error) && fetchMutation.mutate(),
     });
+  }
+
+  // Unmounting the sheet during a save would drop its `onSuccess` callback.
+  function closeIfIdle(): void {
+    if (!saveMutation.isPending) {
+      onClose();
+    }
   }
 
   const actions: Action[] = [
     latestItem
       ? { label: t('content.editor.loadLatest'), variant: 'neutral', onPress: () => onLoadLatest(latestItem) }
-      : { label: t('content.editor.keepEditing'), variant: 'neutral', onPress: onClose },
+      : { label: t('content.editor.keepEditing'), variant: 'neutral', onPress: closeIfIdle },
     {
       label: t(latestItem ? 'content.editor.overwrite' : 'content.editor.publish'),
-      isBusy: save.isPending || latest.isPending,
+      isBusy: saveMutation.isPending || fetchMutation.isPending,
       requiresConnection: true,
-      onPress: publish,
+      onPress: publishItem,
     },
   ];
 
   return (
-    <Sheet title={t('content.editor.preview')} onClose={onClose} actions={actions}>
+    <Sheet title={t('content.editor.preview')} onClose={closeIfIdle} actions={actions}>
       {latestItem !== undefined && (
         <Notice
           tone="warning"
-          title={t(`content.editor.${conflict}.title`)}
-          message={t(`content.editor.${conflict}.message`)}
+          title={t(`content.editor.${conflictKind}.title`)}
+          message={t(`content.editor.${conflictKind}.message`)}
         />
       )}
-      <RequestError error={failure} />
+      <RequestError error={shownError} />
       {/* Without the article, the sheet is at its top when a message appears there. */}
-      {!failure && !latest.isPending && (
+      {!shownError && !fetchMutation.isPending && (
         <>
           <SegmentedControl
             label={t('settings.language')}

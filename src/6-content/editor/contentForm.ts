@@ -1,21 +1,22 @@
 import { t } from 'i18next';
 
+import { getInputStyle } from '../../5-review/templates/getInputStyle';
 import type { ContentItem, ContentKind } from '../../api/content';
 import type { ContentRequest } from '../../api/contentEditing';
 import type { FormValues, Language } from '../../api/types';
 import type { FormField } from '../../components/form/formField';
 import { convertToQatarTime, getCalendarDate } from '../../i18n/dates';
-import { getDirection } from '../../i18n/languages';
-import { TYPOGRAPHY } from '../../theme';
+import { SPACING } from '../../theme';
 
 import { parseTypedTime, TIME_PATTERN } from './typedTime';
 
 const MAX_LENGTHS = { title: 160, venue: 160, body: 10_000, description: 10_000 };
 const TEXT_ATTRIBUTES = { news: ['title', 'body'], events: ['title', 'venue', 'description'] } as const;
-const LONG_TEXT_MIN_HEIGHT = 180;
+const LONG_TEXT_STYLE = { minHeight: 180 };
+const SHORT_TEXT_STYLE = { paddingTop: SPACING.md, paddingBottom: SPACING.md };
 const QATAR_UTC_OFFSET = '+03:00';
 
-export interface FieldGroup {
+interface FieldGroup {
   title: string;
   fields: FormField[];
 }
@@ -26,24 +27,23 @@ export function getFieldGroups(kind: ContentKind): FieldGroup[] {
 }
 
 function getTextGroup(kind: ContentKind, language: Language): FieldGroup {
-  const isArabic = language === 'ar';
   return {
     title: t(`content.editor.groups.${language}`),
     fields: TEXT_ATTRIBUTES[kind].map(attribute => {
-      const key = `${attribute}${isArabic ? 'Ar' : 'En'}` as const;
-      const style = {
-        fontFamily: TYPOGRAPHY[language].body.fontFamily,
-        writingDirection: getDirection(language),
-        textAlign: isArabic ? 'right' : 'left',
-        ...((attribute === 'body' || attribute === 'description') && { minHeight: LONG_TEXT_MIN_HEIGHT }),
-      } as const;
+      const key = `${attribute}${language === 'ar' ? 'Ar' : 'En'}` as const;
+      const isLongText = attribute === 'body' || attribute === 'description';
       return {
         key,
         type: 'text',
         label: t(`content.editor.fields.${key}`),
         required: true,
         maxLength: MAX_LENGTHS[attribute],
-        inputProps: { style },
+        // A title or a venue wraps, so that all of it is visible, but Return adds no line to it.
+        inputProps: {
+          multiline: true,
+          submitBehavior: isLongText ? 'newline' : 'blurAndSubmit',
+          style: [getInputStyle(language), isLongText ? LONG_TEXT_STYLE : SHORT_TEXT_STYLE],
+        },
       };
     }),
   };
@@ -76,7 +76,7 @@ function getScheduleGroup(): FieldGroup {
   };
 }
 
-/** Has a value for every field, so that the form is dirty only after a real change. */
+/** Has a value for every field, so that a cleared input equals an untouched one. */
 export function getInitialValues(fields: FormField[], item?: ContentItem): FormValues {
   const itemValues: Record<string, unknown> = {
     ...item,
@@ -102,18 +102,19 @@ export function createContentRequest(
   imageId: string | null,
 ): ContentRequest {
   const getValue = (key: string): string => String(values[key]).trim();
+  const getSingleLine = (key: string): string => getValue(key).replace(/\s*\n\s*/g, ' ');
   const getTimestamp = (bound: 'start' | 'end'): string =>
     `${getValue(`${bound}Date`)}T${parseTypedTime(getValue(`${bound}Time`))}:00${QATAR_UTC_OFFSET}`;
-  const common = { titleAr: getValue('titleAr'), titleEn: getValue('titleEn'), imageId };
+  const sharedAttributes = { titleAr: getSingleLine('titleAr'), titleEn: getSingleLine('titleEn'), imageId };
   if (kind === 'news') {
-    return { ...common, bodyAr: getValue('bodyAr'), bodyEn: getValue('bodyEn') };
+    return { ...sharedAttributes, bodyAr: getValue('bodyAr'), bodyEn: getValue('bodyEn') };
   }
   return {
-    ...common,
+    ...sharedAttributes,
     descriptionAr: getValue('descriptionAr'),
     descriptionEn: getValue('descriptionEn'),
-    venueAr: getValue('venueAr'),
-    venueEn: getValue('venueEn'),
+    venueAr: getSingleLine('venueAr'),
+    venueEn: getSingleLine('venueEn'),
     startsAt: getTimestamp('start'),
     endsAt: getTimestamp('end'),
   };

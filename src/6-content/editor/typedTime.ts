@@ -10,9 +10,8 @@ export function parseTypedTime(text: string): string {
   if (match === null) {
     throw new Error(`text=${text} does not match TIME_PATTERN`);
   }
-  const [, hourText, minutes = '00', morning, afternoon] = match;
+  const [, hourText, minutes = '00', amSuffix, pmSuffix] = match;
   const typedHour = Number(hourText);
-  const hour =
-    typedHour <= 12 && (morning || afternoon) ? (typedHour % 12) + (afternoon ? 12 : 0) : typedHour;
+  const hour = typedHour <= 12 && (amSuffix || pmSuffix) ? (typedHour % 12) + (pmSuffix ? 12 : 0) : typedHour;
   return `${String(hour).padStart(2, '0')}:${minutes}`;
 }

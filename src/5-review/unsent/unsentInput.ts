@@ -1,0 +1,54 @@
+import { notifyManager, type QueryKey, useQueryClient } from '@tanstack/react-query';
+import isEqual from 'lodash/isEqual';
+import { useCallback, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+
+import { getUserQueryKey } from '../../api/queries';
+import { useSignedInUser } from '../../store/hooks';
+
+/**
+ * Input that the server does not have yet. It is stored in the user's query cache, so it survives a session
+ * expiry and a restart, is private to that user, and is deleted on sign-out.
+ */
+interface UnsentInputStore {
+  getInput<Input>(key: QueryKey): Input | undefined;
+  setInput(key: QueryKey, input: unknown): void;
+  hasInputs(keyPrefix: QueryKey): boolean;
+  removeInputs(keyPrefix: QueryKey): void;
+}
+
+export function useUnsentInputStore(): UnsentInputStore {
+  const queryClient = useQueryClient();
+  const user = useSignedInUser();
+  const getQueryKey = (key: QueryKey): QueryKey => getUserQueryKey(user.id, 'unsentInput', ...key);
+  return {
+    getInput: key => queryClient.getQueryData(getQueryKey(key)),
+    setInput: (key, input) => queryClient.setQueryData(getQueryKey(key), input),
+    hasInputs: keyPrefix => queryClient.getQueriesData({ queryKey: getQueryKey(keyPrefix) }).length > 0,
+    removeInputs: keyPrefix => queryClient.removeQueries({ queryKey: getQueryKey(keyPrefix) }),
+  };
+}
+
+/** Re-renders when the result of `selector` changes by identity. */
+export function useUnsentInputSelector<Result>(selector: (store: UnsentInputStore) => Result): Result {
+  const store = useUnsentInputStore();
+  const queryCache = useQueryClient().getQueryCache();
+  // The cache also emits events during a render, so `batchCalls` defers the listener.
+  const subscribe = useCallback(
+    (listener: () => void) => queryCache.subscribe(notifyManager.batchCalls(listener)),
+    [queryCache],
+  );
+  return useSyncExternalStore(subscribe, () => selector(store));
+}
+
+/** Stores `input` under `key` whenever its identity changes, and removes it if it equals `emptyInput`. */
+export function useStoreUnsentInput<Input>(key: QueryKey, input: Input, emptyInput: Input): void {
+  const store = useUnsentInputStore();
+  const storeInput = useEffectEvent((changedInput: Input) => {
+    if (isEqual(changedInput, emptyInput)) {
+      store.removeInputs(key);
+    } else {
+      store.setInput(key, changedInput);
+    }
+  });
+  useEffect(() => storeInput(input), [input]);
+}
