@@ -5,7 +5,7 @@ import { signInEditor } from '../support/content';
 import { defineCapture } from './capture';
 
 defineCapture('content editor', async ({ openPhone, captureScreen }) => {
-  const { news } = await callApi<Schemas['HomeResponse']>('GET', '/home');
+  const { news, events } = await callApi<Schemas['HomeResponse']>('GET', '/home');
   const phone = await openPhone(await signInEditor());
   const { t } = phone;
   await captureScreen(phone, 'home-editor');
@@ -19,7 +19,7 @@ defineCapture('content editor', async ({ openPhone, captureScreen }) => {
   await phone.tapButton(t('content.editor.preview'));
   await phone.page.getByRole('radio', { checked: false }).click();
   await captureScreen(phone, 'content-preview');
-  // The conflict is staged, so that the demo item stays unchanged.
+  // The 409 response is mocked, so that the demo item stays unchanged.
   await phone.page.route(
     '**/api/news/*',
     route => route.fulfill({ status: 409, json: { code: 'version_conflict' } }),
@@ -31,6 +31,12 @@ defineCapture('content editor', async ({ openPhone, captureScreen }) => {
   await phone.tapButton(t('common.close'));
   await phone.goBack();
   await phone.tapTab(t('content.editor.filters.upcoming'));
+  await phone.tapRow(events.map(event => phone.localize(event, 'title')).at(0) ?? '');
+  await phone.tapButton(t('content.editor.preview'));
+  await phone.page.getByRole('radio', { checked: false }).click();
+  await captureScreen(phone, 'content-event-preview');
+  await phone.tapButton(t('common.close'));
+  await phone.goBack();
   await phone.tapButton(t('content.editor.create.events'));
   await phone.getInput(t('content.editor.fields.startTime')).fill('25:00');
   await phone.tapButton(t('content.editor.preview'));

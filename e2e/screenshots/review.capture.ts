@@ -30,6 +30,10 @@ defineCapture('review', async ({ openPhone, captureScreen }) => {
   await captureScreen(phone, 'review-flag');
   await phone.tapButton(t('common.close'));
   await phone.goBack();
+  await phone.tapButton(t('review.approve.action'));
+  await phone.getInput(t('review.fee')).fill('200');
+  await captureScreen(phone, 'review-changed-fee');
+  await phone.tapButton(t('common.close'));
   await phone.tapButton(t('review.return.action'));
   await phone.getInput(t('review.return.note')).fill(texts.comment);
   await captureScreen(phone, 'review-return-flags');
@@ -57,6 +61,6 @@ defineCapture('queue', async ({ openPhone, captureScreen }) => {
   await captureScreen(phone, 'queue-no-results');
   await phone.tapButton(t('review.queue.searchIn.all'));
   await phone.tapRow(reference ?? '');
-  await expect(phone.getButton(t('review.assignment.takeOver'))).toBeVisible();
-  await captureScreen(phone, 'review-take-over');
+  await expect(phone.getButton(t('review.assignment.reassign'))).toBeVisible();
+  await captureScreen(phone, 'review-reassign');
 });

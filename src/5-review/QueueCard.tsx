@@ -17,13 +17,15 @@ export function QueueCard({ item, onPress }: { item: QueueItem; onPress(): void 
   const user = useSignedInUser();
   const { status, reviewerId, reviewerName, memberName } = item;
   const isDecided = status !== 'submitted' && status !== 'underReview';
-  const isMine = reviewerId === user.id;
+  const isAssignedToUser = reviewerId === user.id;
   const serviceName = localize(item, 'serviceName');
   const time = formatTimestamp((isDecided ? item.decidedAt : item.submittedAt) ?? item.updatedAt);
   const detailLines = [`${isolateText(item.applicantName)} · ${upperFirst(time)}`];
-  if (reviewerName && !isMine) {
+  if (reviewerName && !isAssignedToUser) {
     detailLines.push(
-      t(isDecided ? 'review.queue.decidedBy' : 'review.queue.heldBy', { name: isolateText(reviewerName) }),
+      t(isDecided ? 'review.queue.decidedBy' : 'review.queue.assignedTo', {
+        name: isolateText(reviewerName),
+      }),
     );
   }
 
@@ -35,7 +37,7 @@ export function QueueCard({ item, onPress }: { item: QueueItem; onPress(): void 
           <StatusChip status={status} />
         ) : (
           <>
-            {isMine && <Chip tone="info" label={t('review.queue.heldByYou')} />}
+            {isAssignedToUser && <Chip tone="info" label={t('review.queue.assignedToYou')} />}
             <DueChip dueInDays={item.dueInDays} />
           </>
         )

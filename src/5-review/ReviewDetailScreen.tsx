@@ -29,6 +29,7 @@ export function ReviewDetailScreen({ route }: ScreenProps<'ReviewDetail'>): Reac
 }
 
 function ReviewLoader({ applicationId }: { applicationId: string }): ReactElement {
+  const { t } = useTranslation();
   const query = useReviewQuery(applicationId);
   const { mutate: openReview, isPending: isOpening } = useOpenReviewMutation();
   const [outcome, setOutcome] = useState<DecisionOutcome | null>(null);
@@ -42,7 +43,7 @@ function ReviewLoader({ applicationId }: { applicationId: string }): ReactElemen
   return query.data ? (
     <ReviewEditor review={query.data} query={query} isOpening={isOpening} onDecided={setOutcome} />
   ) : (
-    <Screen query={query}>
+    <Screen title={t('review.loadingTitle')} query={query}>
       <QueryPlaceholder query={query} />
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { convertToRemoteFile } from '../2-applications/documents';
 import { useLocalFileQuery } from '../api/files';
@@ -52,9 +52,9 @@ export function ReviewDocumentsScreen({ navigation, route }: ScreenProps<'Review
       trailing={<FlagButton review={review} item={page.item} />}
     >
       <DocumentVersions key={page.file.id} review={review} page={page} />
-      <View style={styles.comments}>
+      <ScrollView style={styles.commentArea} contentContainerStyle={styles.comments}>
         <ItemComments review={review} item={page.item} />
-      </View>
+      </ScrollView>
       {pages.length > 1 && (
         <Pager
           pages={pages}
@@ -133,6 +133,7 @@ function Pager({ pages, page, onSelect }: PagerProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  commentArea: { flexGrow: 0, maxHeight: '30%' },
   comments: { paddingHorizontal: SPACING.screen, paddingTop: SPACING.md },
   pager: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.sm, borderTopWidth: 1 },
   pagerButton: { flex: 1 },

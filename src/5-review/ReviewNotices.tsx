@@ -22,8 +22,8 @@ export function ReviewNotices({ review }: { review: Review }): ReactElement {
       {status === 'underReview' && !isAssignee && (
         <Notice
           tone="info"
-          title={t('review.assignment.heldBy', { name: isolateText(review.reviewerName ?? '') })}
-          message={t('review.assignment.takeOverHint')}
+          title={t('review.assignment.assignedTo', { name: isolateText(review.reviewerName ?? '') })}
+          message={t('review.assignment.reassignHint')}
         />
       )}
       {status === 'withdrawn' && (

@@ -24,7 +24,7 @@ export function useAssignActions(review: Review, callbacks: AssignCallbacks): Ac
       return [
         {
           ...state,
-          label: t('review.assignment.takeOver'),
+          label: t('review.assignment.reassign'),
           onPress: () => reassignMutation.mutate(review, callbacks),
         },
       ];

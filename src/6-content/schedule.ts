@@ -30,7 +30,8 @@ export function formatSchedule({ startsAt, endsAt }: Schedule): string {
   return startDate === endDate
     ? t('common.dateAt', {
         date: formatShortDate(startDate),
-        time: `${formatTime(startsAt)} – ${formatTime(endsAt)}`,
+        // The no-break spaces and the word joiner keep the range on one line.
+        time: `${formatTime(startsAt)}\u00A0–\u2060\u00A0${formatTime(endsAt)}`,
       })
     : `${formatShortDate(startDate)} – ${formatShortDate(endDate)}`;
 }

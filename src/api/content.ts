@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 import maxBy from 'lodash/maxBy';
 
-import { useApiClient } from './ApiClient';
+import { type ApiClient, useApiClient } from './ApiClient';
 import { type PagedQuery, usePagedQuery } from './queries';
 import type { Page, Schemas } from './types';
 
@@ -56,14 +56,20 @@ export function useEventMonthsQuery(): UseQueryResult<string[]> {
 
 export function useNewsItemQuery(id: string): UseQueryResult<NewsItem> {
   const api = useApiClient();
-  return useItemQuery('news', id, () => api.request('get', '/news/{news_id}', { path: { news_id: id } }));
+  return useItemQuery('news', id, () => fetchNewsItem(api, id));
 }
 
 export function useEventQuery(id: string): UseQueryResult<EventItem> {
   const api = useApiClient();
-  return useItemQuery('events', id, () =>
-    api.request('get', '/events/{event_id}', { path: { event_id: id } }),
-  );
+  return useItemQuery('events', id, () => fetchEvent(api, id));
+}
+
+export function fetchNewsItem(api: ApiClient, id: string): Promise<NewsItem> {
+  return api.request('get', '/news/{news_id}', { path: { news_id: id } });
+}
+
+export function fetchEvent(api: ApiClient, id: string): Promise<EventItem> {
+  return api.request('get', '/events/{event_id}', { path: { event_id: id } });
 }
 
 export function useMinistryQuery(): UseQueryResult<Ministry> {

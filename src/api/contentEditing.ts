@@ -5,8 +5,8 @@ import type { FileSource } from '../platform/adapters';
 import { useAdapters } from '../platform/AdaptersContext';
 
 import { type ApiClient, useApiClient } from './ApiClient';
-import { ApiError } from './ApiError';
-import { CONTENT_KEY, type ContentItem, type ContentKind } from './content';
+import { ApiError, hasErrorCode } from './ApiError';
+import { CONTENT_KEY, type ContentItem, type ContentKind, fetchEvent, fetchNewsItem } from './content';
 import type { Mutation } from './queries';
 import type { Schemas } from './types';
 
@@ -62,11 +62,9 @@ export function useUploadImageMutation(): Mutation<
 
 async function fetchLatestItem(api: ApiClient, kind: ContentKind, id: string): Promise<ContentItem | null> {
   try {
-    return await (kind === 'events'
-      ? api.request('get', '/events/{event_id}', { path: { event_id: id } })
-      : api.request('get', '/news/{news_id}', { path: { news_id: id } }));
+    return await (kind === 'events' ? fetchEvent(api, id) : fetchNewsItem(api, id));
   } catch (error) {
-    if (error instanceof ApiError && error.status === 404) {
+    if (hasErrorCode(error, 'not_found')) {
       return null;
     }
     throw error;
