@@ -119,7 +119,7 @@ function FlagSummary({ flags, isSent }: { flags: UnsentFlag[]; isSent: boolean }
   return (
     <Notice tone="warning" title={t('review.flags.count', { count: flags.length })}>
       {flags.map(flag => (
-        <Text key={`${flag.target}.${flag.key}`} variant="caption">
+        <Text key={`${flag.target}.${flag.key}`} variant="caption" numberOfLines={4}>
           <Text variant="captionStrong">{flag.label}: </Text>
           {formatComment(flag)}
         </Text>

@@ -11,9 +11,9 @@ export function useIsAssignee({ status, reviewerId }: Review): boolean {
   return status === 'underReview' && reviewerId === user.id;
 }
 
-/** The key prefix of the unsent flags and notes. They do not carry over to a resubmission. */
-export function getUnsentReviewKey({ id, lastSubmittedAt }: Review): QueryKey {
-  return ['review', id, lastSubmittedAt];
+/** The key prefix of the unsent flags and notes. */
+export function getUnsentReviewKey({ id }: Review): QueryKey {
+  return ['review', id];
 }
 
 export function formatReviewTitle({ reference }: Review): string {
