@@ -151,7 +151,7 @@ test('an editor cannot read an application', async ({ openPhone }) => {
   const editor = await signInEditor();
   const phone = await openPhone({ account: editor });
   await openDeepLink(phone, `requests/${id}`);
-  await expect(phone.getText('That did not work')).toBeVisible();
+  await expect(phone.getText('We could not load this')).toBeVisible();
   await expect(editor.request('GET', `/applications/${id}`)).rejects.toThrow(/status=40[34]/);
 });
 

@@ -60,7 +60,7 @@ test('flags from the detail and from the viewer reach the applicant', async ({ o
 
 test('the applicant reads a reply template in their own language', async ({ openPhone }) => {
   const texts = createTemplateTexts();
-  const { applicant, phone, fetchApplication } = await openNewReview(openPhone);
+  const { applicant, application, phone, fetchApplication } = await openNewReview(openPhone);
   await applicant.request('PUT', '/me/language', { language: 'ar' });
   await phone.goBack();
   await phone.tapButton('Saved replies');
@@ -70,7 +70,7 @@ test('the applicant reads a reply template in their own language', async ({ open
   await phone.tapButton('Save');
   await expect(phone.getText('Reply saved')).toBeVisible();
   await phone.goBack();
-  await phone.openReview((await fetchApplication()).reference);
+  await phone.tapRow(application.reference ?? '');
   await phone.tapButton('Flag: Lease');
   await phone.tapButton(texts.textEn);
   await phone.tapButton('Save flag');

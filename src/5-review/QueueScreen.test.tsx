@@ -71,7 +71,7 @@ describe('queue', () => {
     const removeRoute = api.addRoute('get', '/review/queue', () => createErrorReply(500, 'internal_error'));
     await renderApp(adapters);
     await pressElement('tab', 'Queue');
-    await screen.findByText('That did not work');
+    await screen.findByText('We could not load this');
     removeRoute();
     await pressButton('Try again');
     expect(await screen.findByText('2027-000001')).toBeOnTheScreen();

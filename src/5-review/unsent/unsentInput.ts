@@ -1,9 +1,11 @@
-import { notifyManager, type QueryKey, useQueryClient } from '@tanstack/react-query';
+import { type QueryKey, useQueryClient } from '@tanstack/react-query';
 import isEqual from 'lodash/isEqual';
 import { useCallback, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 
 import { getUserQueryKey } from '../../api/queries';
 import { useSignedInUser } from '../../store/hooks';
+
+const UNSENT_INPUT_KEY = 'unsentInput';
 
 /**
  * Input that the server does not have yet. It is stored in the user's query cache, so it survives a session
@@ -19,7 +21,7 @@ interface UnsentInputStore {
 export function useUnsentInputStore(): UnsentInputStore {
   const queryClient = useQueryClient();
   const user = useSignedInUser();
-  const getQueryKey = (key: QueryKey): QueryKey => getUserQueryKey(user.id, 'unsentInput', ...key);
+  const getQueryKey = (key: QueryKey): QueryKey => getUserQueryKey(user.id, UNSENT_INPUT_KEY, ...key);
   return {
     getInput: key => queryClient.getQueryData(getQueryKey(key)),
     setInput: (key, input) => queryClient.setQueryData(getQueryKey(key), input),
@@ -32,9 +34,10 @@ export function useUnsentInputStore(): UnsentInputStore {
 export function useUnsentInputSelector<Result>(selector: (store: UnsentInputStore) => Result): Result {
   const store = useUnsentInputStore();
   const queryCache = useQueryClient().getQueryCache();
-  // The cache also emits events during a render, so `batchCalls` defers the listener.
+  // The cache also emits events during a render, but only for other queries.
   const subscribe = useCallback(
-    (listener: () => void) => queryCache.subscribe(notifyManager.batchCalls(listener)),
+    (listener: () => void) =>
+      queryCache.subscribe(({ query }) => query.queryKey.includes(UNSENT_INPUT_KEY) && listener()),
     [queryCache],
   );
   return useSyncExternalStore(subscribe, () => selector(store));
