@@ -51,4 +51,7 @@ async def send_email(settings: SmtpSettings, recipient: str, email: Email) -> No
             is_retryable=reply_code < _FIRST_PERMANENT_REPLY_CODE,
         ) from None
     except (aiosmtplib.SMTPException, OSError) as error:
-        raise DeliveryError(f"SMTP delivery failed with {type(error).__name__}", is_retryable=True) from None
+        cause = f" caused by {type(error.__cause__).__name__}" if error.__cause__ else ""
+        raise DeliveryError(
+            f"SMTP delivery failed with {type(error).__name__}{cause}", is_retryable=True
+        ) from None

@@ -48,8 +48,11 @@ def _create_response(status_code: int, error: ApiError) -> JSONResponse:
         details=error.details,
         correlation_id=correlation_id_variable.get(),
     )
-    log_level = logging.ERROR if status_code >= HTTPStatus.INTERNAL_SERVER_ERROR else logging.INFO
-    logger.log(log_level, "status=%s code=%s correlation_id=%s", status_code, body.code, body.correlation_id)
+    log_message = f"status={status_code} code={body.code} correlation_id={body.correlation_id}"
+    if status_code >= HTTPStatus.INTERNAL_SERVER_ERROR:
+        logger.error("%s cause=%s", log_message, body.message)
+    else:
+        logger.info(log_message)  # The message of a 4xx error can quote the request.
     return JSONResponse(body.model_dump(mode="json"), status_code, error.headers)
 
 

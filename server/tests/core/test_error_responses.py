@@ -1,10 +1,12 @@
 from unittest.mock import Mock
 
+from pydantic import SecretStr
 from sqlalchemy import select
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from maydan.applications.models import Submission
+from tests.payments.support import start_checkout
 from tests.support import get_error, get_field_errors, submit_application
 
 
@@ -25,6 +27,19 @@ async def test_correlation_id_of_an_error_is_logged(visitor, caplog):
     caplog.set_level("INFO")
     response = await visitor.get("/me")
     assert f"correlation_id={response.json()['correlationId']}" in caplog.text
+
+
+async def test_cause_of_a_gateway_failure_is_logged(factory, applicant, resources, monkeypatch, caplog):
+    application = await factory.create_application(applicant, "awaitingPayment")
+    monkeypatch.setattr(resources.settings.payment_gateway, "secret", SecretStr("wrong-secret"))
+    correlation_id = (await start_checkout(applicant, application)).json()["correlationId"]
+    assert f"correlation_id={correlation_id} cause=gateway responded with status=401" in caplog.text
+
+
+async def test_message_of_a_client_error_is_not_logged(visitor, caplog):
+    caplog.set_level("INFO")
+    response = await visitor.get("/me")
+    assert response.json()["message"] not in caplog.text
 
 
 async def test_unknown_path_uses_the_error_shape(visitor):
