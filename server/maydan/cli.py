@@ -1,5 +1,6 @@
 """The operator's command line."""
 
+from importlib.metadata import version
 from typing import Annotated
 
 import typer
@@ -8,7 +9,10 @@ import uvicorn
 from maydan.accounts.commands import commands as staff_commands
 from maydan.applications.commands import commands as licence_commands
 from maydan.catalogue.commands import commands as catalogue_commands
+from maydan.content.ministry import load_ministry
+from maydan.core.commands import exit_on_database_error, exit_with_error
 from maydan.core.logs import LOGGING_CONFIG
+from maydan.core.yaml_files import YamlFileError
 from maydan.migrations import upgrade_database
 from maydan.operations.commands import commands as operation_commands
 from maydan.settings import DatabaseSettings, Settings
@@ -20,10 +24,26 @@ cli.add_typer(staff_commands, name="staff")
 cli.add_typer(operation_commands)
 
 
+def print_version(is_requested: bool) -> None:
+    if is_requested:
+        typer.echo(f"maydan {version('maydan')}")
+        raise typer.Exit
+
+
+@cli.callback()
+def declare_global_options(
+    _version: Annotated[
+        bool, typer.Option("--version", callback=print_version, is_eager=True, help="Print the version.")
+    ] = False,
+) -> None:
+    pass
+
+
 @cli.command("migrate")
 def migrate_database() -> None:
     """Apply the pending database migrations."""
-    upgrade_database(DatabaseSettings.load())
+    with exit_on_database_error():
+        upgrade_database(DatabaseSettings.load())
     typer.echo("The database is up to date.")
 
 
@@ -34,7 +54,11 @@ def serve_api(
     workers: Annotated[int, typer.Option(min=1, help="The number of API processes.")] = 1,
 ) -> None:
     """Serve the API, with JSON logs on standard output."""
-    Settings.load()  # Reports invalid settings once, before any process starts.
+    # Reports invalid settings and texts once, before any process starts.
+    try:
+        load_ministry(Settings.load().ministry)
+    except YamlFileError as error:
+        exit_with_error(str(error))
     uvicorn.run(
         "maydan.main:create_app",
         factory=True,

@@ -1,4 +1,4 @@
-from typing import Annotated
+from typing import Annotated, Literal
 
 import typer
 
@@ -14,17 +14,19 @@ commands = typer.Typer(help="Manage reviewers and editors.", no_args_is_help=Tru
 def invite_staff(
     email: str,
     name: Annotated[str, typer.Option(help="Full name, as colleagues see it.")],
-    role: Annotated[Role, typer.Option(metavar="reviewer|editor")],
+    role: Annotated[Literal["reviewer", "editor"], typer.Option()],
     department: Annotated[str | None, typer.Option(help="A reviewer's department code, such as SPT.")] = None,
 ) -> None:
     """Grant the role at the next sign-in with this verified e-mail address."""
-    invitation = run_command(lambda session, _: staff.invite_staff(session, email, name, role, department))
+    invitation = run_command(
+        lambda session, _: staff.invite_staff(session, email, name, Role(role), department)
+    )
     typer.echo(f"{invitation.email}: {_describe_state(invitation)}")
 
 
 @commands.command("list")
 def list_staff() -> None:
-    """Print e-mail address, name, role, department and state, separated by tabs."""
+    """Print e-mail address, name, Role(role), department and state, separated by tabs."""
     for invitation, department_code in run_command(lambda session, _: staff.list_staff(session)):
         columns = [invitation.email, invitation.full_name, invitation.role, department_code or "-"]
         typer.echo("\t".join([*columns, _describe_state(invitation)]))

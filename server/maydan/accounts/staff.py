@@ -106,5 +106,10 @@ async def revoke_role(session: AsyncSession, user: User) -> None:
 async def _get_department(session: AsyncSession, department_code: str) -> Department:
     department = await session.scalar(select(Department).where(Department.code == department_code.upper()))
     if department is None:
-        raise NotFoundError("department", department_code)
+        valid_codes = await session.scalars(select(Department.code).order_by(Department.code))
+        raise UnprocessableError(
+            "invalid_invitation",
+            f"department={department_code} is not in the imported catalogue, "
+            f"whose codes are: {', '.join(valid_codes) or 'none'}",
+        )
     return department

@@ -1,4 +1,7 @@
-from sqlalchemy import update
+from dataclasses import dataclass
+from decimal import Decimal
+
+from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -6,8 +9,24 @@ from maydan.catalogue.files import DepartmentFile
 from maydan.catalogue.models import Department, Service
 
 
-async def import_catalogue(session: AsyncSession, departments: list[DepartmentFile]) -> int:
-    """Upsert by code, deactivate the services that `departments` lacks, and return the service count."""
+@dataclass(frozen=True)
+class FeeChange:
+    service_code: str
+    old_fee_qar: Decimal
+    new_fee_qar: Decimal
+
+
+@dataclass(frozen=True)
+class ImportSummary:
+    service_count: int
+    added_codes: list[str]  # Includes the retired services that became active again.
+    retired_codes: list[str]
+    fee_changes: list[FeeChange]
+
+
+async def import_catalogue(session: AsyncSession, departments: list[DepartmentFile]) -> ImportSummary:
+    """Upsert by code, and deactivate the services that `departments` lacks."""
+    summary = await _summarize_import(session, departments)
     await session.execute(update(Service).values(active=False))
     for department in departments:
         department_columns = {name: value for name, value in department if name != "services"}
@@ -24,4 +43,21 @@ async def import_catalogue(session: AsyncSession, departments: list[DepartmentFi
                 .values(service_columns)
                 .on_conflict_do_update(index_elements=[Service.code], set_=service_columns)
             )
-    return sum(len(department.services) for department in departments)
+    return summary
+
+
+async def _summarize_import(session: AsyncSession, departments: list[DepartmentFile]) -> ImportSummary:
+    rows = (await session.execute(select(Service.code, Service.fee_qar, Service.active))).all()
+    old_fees = {row.code: row.fee_qar for row in rows}
+    active_codes = {row.code for row in rows if row.active}
+    new_fees = {service.code: service.fee_qar for item in departments for service in item.services}
+    return ImportSummary(
+        service_count=len(new_fees),
+        added_codes=sorted(new_fees.keys() - active_codes),
+        retired_codes=sorted(active_codes - new_fees.keys()),
+        fee_changes=[
+            FeeChange(code, old_fees[code], new_fees[code])
+            for code in sorted(old_fees.keys() & new_fees.keys())
+            if old_fees[code] != new_fees[code]
+        ],
+    )

@@ -2,9 +2,8 @@
 
 from pathlib import Path
 
-import yaml
-
 from maydan.core.schemas import Schema
+from maydan.core.yaml_files import read_yaml_file
 from maydan.settings import MinistrySettings
 
 BUNDLED_TEXTS_FILE = Path(__file__).with_name("ministry.yaml")
@@ -38,6 +37,5 @@ class MinistryResponse(MinistryTexts):
 
 
 def load_ministry(settings: MinistrySettings) -> MinistryResponse:
-    texts_file = settings.texts_file or BUNDLED_TEXTS_FILE
-    texts = MinistryTexts.model_validate(yaml.safe_load(texts_file.read_bytes()))
+    texts = read_yaml_file(settings.texts_file or BUNDLED_TEXTS_FILE, MinistryTexts)
     return MinistryResponse(**dict(texts), **settings.model_dump(exclude={"texts_file"}))

@@ -25,6 +25,16 @@ async def test_reviewer_invitation_requires_a_department():
     assert (result.exit_code, "requires a department" in result.output) == (1, True)
 
 
+async def test_unknown_department_error_lists_the_codes():
+    result = await run_staff_command(*INVITE_ARGUMENTS, "--department", "PUBS")
+    assert (result.exit_code, "ART, BRD, CLB, PUB, RES, SPT" in result.output) == (1, True)
+
+
+async def test_role_error_offers_only_staff_roles():
+    output = (await run_staff_command("invite", "user@example.com", "--name", "Fahad", "--role", "x")).output
+    assert ("editor" in output, "applicant" in output) == (True, False)
+
+
 async def test_invitation_requires_a_name():
     result = await run_staff_command("invite", "user@example.com", "--name", " ", "--role", "editor")
     assert (result.exit_code, result.output) == (1, "name must not be blank\n")

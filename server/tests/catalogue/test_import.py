@@ -86,3 +86,32 @@ async def test_only_a_draft_follows_a_changed_definition(
     await import_directory(catalogue_directory)
     definition = (await get_application(applicant, application))["definition"]
     assert definition["feeQar"] == expected_fee
+
+
+async def test_unchanged_import_prints_only_the_counts(catalogue_directory):
+    assert (await import_directory(catalogue_directory)).output == "Imported 60 services in 6 departments.\n"
+
+
+async def test_import_prints_the_retired_codes(catalogue_directory):
+    (catalogue_directory / "research.yaml").unlink()
+    result = await import_directory(catalogue_directory)
+    assert (result.exit_code, result.output.splitlines()[1:]) == (0, ["Retired: RES-01, RES-02"])
+
+
+async def test_import_prints_reactivated_codes_as_added(catalogue_directory):
+    (catalogue_directory / "research.yaml").unlink()
+    await import_directory(catalogue_directory)
+    assert (await run_cli("catalogue", "import")).output.splitlines()[1:] == ["Added: RES-01, RES-02"]
+
+
+async def test_import_prints_a_changed_fee(catalogue_directory):
+    replace_text(catalogue_directory / "arts.yaml", '"150.00"', '"175.5"')
+    output = (await import_directory(catalogue_directory)).output
+    assert "Fee of ART-06: 150.00 -> 175.50 QAR" in output.splitlines()
+
+
+async def test_fee_with_a_leading_zero_is_decimal(visitor, catalogue_directory):
+    catalogue = await visitor.get_json("/catalogue")
+    replace_text(catalogue_directory / "arts.yaml", '"150.00"', "0150")
+    assert (await import_directory(catalogue_directory)).exit_code == 0
+    assert await visitor.get_json("/catalogue") == catalogue
