@@ -5,7 +5,7 @@ from datetime import timedelta
 from functools import cache
 from io import BytesIO
 
-from fpdf import FPDF
+import typst
 from PIL import Image, ImageDraw
 
 from maydan.catalogue.definitions import DocDef, FieldDef, FieldType
@@ -14,6 +14,12 @@ from maydan.core.clock import get_today
 
 SAMPLE_ADDRESS = {"zone": "55", "street": "840", "building": "12"}
 SAMPLE_ID_NUMBER = "29063400123"
+_SAMPLE_PDF_TEMPLATE = b"""
+#text(26pt, weight: "bold", sys.inputs.title)
+#for index in range(22) {
+  block(width: if calc.rem(index, 6) == 5 { 56% } else { 100% }, height: 2.5mm, above: 6.5mm, fill: luma(215))
+}
+"""
 _DEFAULT_SAMPLE_TEXT = "Al Bidda"
 # The first pattern that a field's key matches selects its value.
 _SAMPLE_TEXTS = {
@@ -37,20 +43,19 @@ def create_sample_file(slot: DocDef) -> tuple[str, bytes]:
     """Return a file name and content that `slot` accepts."""
     file_stem = slot.key.replace("_", "-")
     if "application/pdf" in slot.mime_types:
-        return f"{file_stem}.pdf", create_sample_pdf(slot.label_en.replace("’", "'"))
+        return f"{file_stem}.pdf", create_sample_pdf(slot.label_en)
     return f"{file_stem}.jpg", create_sample_photo()
 
 
 @cache
 def create_sample_pdf(title: str = "Sample document") -> bytes:
-    document = FPDF()
-    document.add_page()
-    document.set_font("Times", "B", 26)
-    document.text(25, 40, title)
-    document.set_fill_color(215)
-    for line_index in range(22):
-        document.rect(25, 55 + 9 * line_index, 90 if line_index % 6 == 5 else 160, 2.5, style="F")
-    return bytes(document.output())
+    return typst.compile(
+        _SAMPLE_PDF_TEMPLATE,
+        ignore_system_fonts=True,
+        sys_inputs={"title": title},
+        timestamp=0,
+        pdf_tags=False,
+    )
 
 
 @cache

@@ -36,7 +36,7 @@ from maydan.payments.router import router as payments_router
 from maydan.review.router import router as review_router
 from maydan.settings import Settings
 
-# How long the event loop waits for the GIL while a thread renders a PDF. The default is 5 ms.
+# How long the event loop waits for the GIL while a thread inspects an uploaded PDF. The default is 5 ms.
 THREAD_SWITCH_INTERVAL_SECONDS = 0.0005
 # Routers are matched in this order, so the most frequently used come first.
 ROUTERS = (

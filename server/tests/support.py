@@ -12,12 +12,18 @@ from typer.testing import CliRunner
 
 from dev.fakes.mailbox import sent_messages
 from dev.samples import create_sample_pdf
+from maydan.catalogue.files import BUNDLED_CATALOGUE_DIRECTORY, read_catalogue
 from maydan.cli import cli
 
 # Three fields (centre_name, machine_count, premises), one document (lease), a fee of 150.00.
 DEFAULT_SERVICE_CODE = "PUB-15"
 FREE_SERVICE_CODE = "PUB-10"
 MEMBERSHIP_SERVICE_CODE = "CLB-01"
+SERVICE_CODES = [
+    service.code
+    for department in read_catalogue(BUNDLED_CATALOGUE_DIRECTORY)
+    for service in department.services
+]
 
 
 async def wait_until(condition, timeout_seconds=10):

@@ -10,9 +10,10 @@ from maydan.applications.queries import get_definition
 from maydan.applications.renewal_rules import get_renewed_licence
 from maydan.catalogue.definitions import FieldDef, FieldType, ServiceDefinition, ServiceKind
 from maydan.catalogue.models import Department
+from maydan.core.bilingual_rows import BilingualRow
 from maydan.core.calendar import get_term_end
 from maydan.core.clock import get_local_date, get_now
-from maydan.core.pdf import BilingualRow
+from maydan.core.text import isolate_direction
 from maydan.licences.models import Licence
 from maydan.licences.validity import MIN_RENEWABLE_MONTHS, get_term_start
 from maydan.licences.verify_codes import generate_verify_code
@@ -98,8 +99,8 @@ def _describe_values(
 def _describe_value(field: FieldDef, value: str | dict[str, str]) -> BilingualRow:
     if isinstance(value, dict):
         parts = [part for part in field.parts if part.key in value]
-        value_ar = "، ".join(f"{part.label_ar} {value[part.key]}" for part in parts)
-        value_en = ", ".join(f"{part.label_en} {value[part.key]}" for part in parts)
+        value_ar = "، ".join(f"{part.label_ar} {isolate_direction(value[part.key])}" for part in parts)
+        value_en = ", ".join(f"{part.label_en} {isolate_direction(value[part.key])}" for part in parts)
     elif field.type is FieldType.SELECT:
         option = field.get_option(value)
         value_ar, value_en = option.label_ar, option.label_en

@@ -25,7 +25,7 @@ LOGGING_CONFIG = {
     "loggers": {
         "maydan": {"level": "INFO"},
         # Their warnings quote the content of files and forms.
-        **{name: {"level": "CRITICAL"} for name in ("fpdf", "pypdf", "python_multipart")},
+        **{name: {"level": "CRITICAL"} for name in ("pypdf", "python_multipart")},
     },
 }
 

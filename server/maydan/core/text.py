@@ -38,3 +38,8 @@ def normalize_number(text: str) -> str:
 def isolate_left_to_right(text: str) -> str:
     """Keep the order of a reference, code or phone number inside right-to-left text."""
     return f"\u2066{text}\u2069"
+
+
+def isolate_direction(text: str) -> str:
+    """Lay out a user's text in the direction of its own first letter, or left to right if it has none."""
+    return f"\u2068{text}\u2069"

@@ -6,8 +6,8 @@ from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from maydan.accounts.models import User
+from maydan.core.bilingual_rows import BilingualRow
 from maydan.core.database import Entity, TypedJson
-from maydan.core.pdf import BilingualRow
 
 
 class Licence(Entity):

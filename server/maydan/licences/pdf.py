@@ -1,76 +1,58 @@
-"""Layout of the licence certificate."""
+"""The licence certificate."""
 
-from datetime import date
+from io import BytesIO
 
-from fpdf import Align
+import segno
 
-from maydan.core import pdf
+from maydan.core.bilingual_rows import BilingualRow
 from maydan.core.clock import get_local_date
-from maydan.core.formatting import format_date
-from maydan.core.pdf import MinistryDocument
-from maydan.core.text import Language
+from maydan.core.pdf import render_pdf
+from maydan.core.schemas import Schema
 from maydan.licences.models import Licence
 
-_QR_CODE_SIDE = 27
-_VALIDITY_HEIGHT = 27
-_VERIFICATION_HEIGHT = 38
+_NO_EXPIRY_ROW = BilingualRow(
+    label_ar="يسري حتى", label_en="Valid until", value_ar="غير محدد المدة", value_en="No expiry"
+)
 
 
-def render_licence_pdf(licence: Licence, verify_url: str) -> bytes:
-    document = MinistryDocument(f"{licence.service_name_en} {licence.number}", licence.issued_at)
-    _write_title(document, licence)
-    document.write_table(licence.particulars, _VALIDITY_HEIGHT + _VERIFICATION_HEIGHT + 8)
-    _write_validity(document, licence)
-    _write_verification(document, licence, verify_url)
-    return bytes(document.output())
+class _LicenceData(Schema):
+    number: str
+    verify_code: str
+    holder_name: str
+    service_name_ar: str
+    service_name_en: str
+    department_name_ar: str
+    department_name_en: str
+    particulars: list[BilingualRow]
+    dates: list[BilingualRow]
+    is_revoked: bool
+    qr_code_svg: str
 
 
-def _write_title(document: MinistryDocument, licence: Licence) -> None:
-    document.write_title(licence.service_name_ar, licence.service_name_en, licence.number)
-    if licence.revoked_at is not None:
-        document.write_text("ملغى\nREVOKED", pdf.STRONG_FONT, 14, pdf.MAROON)
-    document.write_text("صدر لصالح\nIssued to", pdf.BODY_FONT, 9, pdf.SECONDARY_TEXT_COLOR)
-    document.write_text(licence.holder_name, pdf.ARABIC_HEADING_FONT, 22)
-    document.ln(3)
-
-
-def _write_validity(document: MinistryDocument, licence: Licence) -> None:
-    columns = {
-        "تاريخ الإصدار\nIssued on": _format_bilingual_date(get_local_date(licence.issued_at)),
-        "يسري من\nValid from": _format_bilingual_date(licence.valid_from),
-        "يسري حتى\nValid until": (
-            _format_bilingual_date(licence.valid_to) if licence.valid_to else "غير محدد المدة\nNo expiry"
-        ),
-    }
-    document.reserve_height(_VALIDITY_HEIGHT)
-    column_width, top = document.epw / len(columns), document.y + 5
-    for index, (label, value) in enumerate(columns.items()):
-        document.set_xy(pdf.MARGIN + index * column_width, top)
-        document.write_text(label, pdf.BODY_FONT, 8, pdf.SECONDARY_TEXT_COLOR, width=column_width)
-        document.write_text(value, pdf.STRONG_FONT, 10, width=column_width)
-
-
-def _write_verification(document: MinistryDocument, licence: Licence, verify_url: str) -> None:
-    document.reserve_height(_VERIFICATION_HEIGHT)
-    top = document.page_break_trigger - _VERIFICATION_HEIGHT + 3
-    document.draw_qr_code(verify_url, (document.w - _QR_CODE_SIDE) / 2, top, _QR_CODE_SIDE)
-    column_width = (document.epw - _QR_CODE_SIDE) / 2 - 6
-    english_notice = (
-        "Issued electronically and valid without a signature or stamp. Scan the code to verify it."
+async def render_licence_pdf(licence: Licence, verify_url: str) -> bytes:
+    data = _LicenceData(
+        number=licence.number,
+        verify_code=licence.verify_code,
+        holder_name=licence.holder_name,
+        service_name_ar=licence.service_name_ar,
+        service_name_en=licence.service_name_en,
+        department_name_ar=licence.department_name_ar,
+        department_name_en=licence.department_name_en,
+        particulars=licence.particulars,
+        dates=[
+            BilingualRow.from_date("تاريخ الإصدار", "Issued on", get_local_date(licence.issued_at)),
+            BilingualRow.from_date("يسري من", "Valid from", licence.valid_from),
+            BilingualRow.from_date("يسري حتى", "Valid until", licence.valid_to)
+            if licence.valid_to
+            else _NO_EXPIRY_ROW,
+        ],
+        is_revoked=licence.revoked_at is not None,
+        qr_code_svg=_create_qr_code_svg(verify_url),
     )
-    arabic_notice = "صدرت هذه الوثيقة إلكترونيًا، ولا تحتاج إلى توقيع أو ختم. امسح الرمز للتحقق منها."
-    for department_name, notice, left, align in (
-        (licence.department_name_en, english_notice, pdf.MARGIN, Align.L),
-        (licence.department_name_ar, arabic_notice, document.w - pdf.MARGIN - column_width, Align.R),
-    ):
-        document.set_xy(left, top + 2)
-        document.write_text(department_name, pdf.STRONG_FONT, 9, pdf.MAROON, width=column_width, align=align)
-        document.write_text(
-            notice, pdf.BODY_FONT, 8, pdf.SECONDARY_TEXT_COLOR, width=column_width, align=align
-        )
-    document.set_y(top + _QR_CODE_SIDE + 2)
-    document.write_text(licence.verify_code, pdf.STRONG_FONT, 10)
+    return await render_pdf("licence.typ", data, licence.issued_at)
 
 
-def _format_bilingual_date(value: date) -> str:
-    return f"{format_date(value, Language.ARABIC)}\n{format_date(value, Language.ENGLISH)}"
+def _create_qr_code_svg(content: str) -> str:
+    output = BytesIO()
+    segno.make_qr(content, error="m").save(output, kind="svg", border=0)
+    return output.getvalue().decode()

@@ -6,7 +6,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from maydan.accounts.models import User
 from maydan.core.errors import NotFoundError
-from maydan.core.pdf import run_renderer
 from maydan.licences.models import Licence
 from maydan.licences.pdf import render_licence_pdf
 from maydan.licences.verify_codes import get_verify_url
@@ -20,7 +19,7 @@ async def get_licence_pdf(
     licence = await get_own_licence(session, user, licence_id)
     await session.commit()  # Returns the connection to the pool before rendering.
     verify_url = get_verify_url(settings, licence.verify_code)
-    return f"{licence.number}.pdf", await run_renderer(lambda: render_licence_pdf(licence, verify_url))
+    return f"{licence.number}.pdf", await render_licence_pdf(licence, verify_url)
 
 
 async def get_own_licence(session: AsyncSession, user: User, licence_id: UUID) -> Licence:

@@ -7,8 +7,8 @@ from dateutil.relativedelta import relativedelta
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from maydan.core.bilingual_rows import BilingualRow
 from maydan.core.clock import get_local_date, get_today
-from maydan.core.pdf import BilingualRow
 from maydan.core.rate_limit import RateLimit, enforce_rate_limit
 from maydan.licences.models import Licence
 from maydan.licences.validity import LicenceState, get_licence_state

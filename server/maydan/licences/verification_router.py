@@ -1,18 +1,23 @@
 """The public page that a licence's QR code links to."""
 
 from http import HTTPStatus
+from typing import Literal
 
 from fastapi import APIRouter
 from fastapi.responses import FileResponse, HTMLResponse
 
 from maydan.core.dependencies import ClientAddress, DatabaseSession
 from maydan.core.errors import TooManyRequestsError
-from maydan.core.pdf import FONT_DIRECTORY, FontName
+from maydan.core.pdf import FONT_DIRECTORY
 from maydan.core.templates import render_template
 from maydan.core.text import normalize_text
 from maydan.licences.verification import Verification, verify_licence
 
 router = APIRouter(prefix="/verify", include_in_schema=False)
+
+FontName = Literal[
+    "Amiri-Bold", "PlayfairDisplay-Bold", "IBMPlexSansArabic-Regular", "IBMPlexSansArabic-SemiBold"
+]
 
 _PAGE_HEADERS = {
     "Cache-Control": "no-store",

@@ -4,8 +4,8 @@ from datetime import UTC, datetime
 import pytest
 
 from dev.samples import create_sample_file, create_sample_values
-from maydan.catalogue.files import BUNDLED_CATALOGUE_DIRECTORY, read_catalogue
 from tests.support import (
+    SERVICE_CODES,
     create_draft,
     get_error,
     get_field_errors,
@@ -13,13 +13,6 @@ from tests.support import (
     submit_application,
     upload_file,
 )
-
-SERVICE_CODES = [
-    service.code
-    for department in read_catalogue(BUNDLED_CATALOGUE_DIRECTORY)
-    for service in department.services
-    if department.code != "CLB"
-]
 
 
 @pytest.mark.parametrize("service_code", SERVICE_CODES)

@@ -16,7 +16,7 @@ from tests.support import (
 
 @pytest.fixture
 def full_storage(draft, monkeypatch):
-    monkeypatch.setattr(quotas, "MAX_STORAGE_BYTES", draft["documents"][0]["sizeBytes"] + 100)
+    monkeypatch.setattr(quotas, "MAX_STORAGE_BYTES", draft["documents"][0]["sizeBytes"] * 3 // 2)
 
 
 async def test_concurrent_creates_cannot_exceed_the_draft_limit(resources, applicant, draft, monkeypatch):
