@@ -5,13 +5,12 @@ from typing import BinaryIO
 from uuid import UUID
 
 from anyio import to_thread
-from PIL import Image
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from maydan.content.models import ContentImage
 from maydan.content.schemas import ImageResponse, ImageSize, get_image_url
 from maydan.core.errors import NotFoundError
-from maydan.core.images import decode_image, run_on_image_thread
+from maydan.core.images import convert_to_rgb, decode_image, get_rgb_profile, run_on_image_thread
 from maydan.core.storage import FileStorage
 
 DETAIL_MAX_SIDE_PIXELS = 1280
@@ -45,14 +44,11 @@ async def read_image(session: AsyncSession, storage: FileStorage, image_id: UUID
 def _resize_image(source: BinaryIO) -> list[BytesIO]:
     """Return the detail and the list JPEG: upright, on white where transparent, without EXIF data."""
     original = decode_image(source)
-    icc_profile = original.info.get("icc_profile") if original.mode in ("RGB", "RGBA") else None
-    image = original.convert("RGBA" if original.has_transparency_data else "RGB")
+    image, icc_profile = convert_to_rgb(original), get_rgb_profile(original)
     files = []
     for max_side in (DETAIL_MAX_SIDE_PIXELS, LIST_MAX_SIDE_PIXELS):
         image.thumbnail((max_side, max_side))
-        canvas = Image.new("RGB", image.size, "white")
-        canvas.paste(image, mask=image if image.mode == "RGBA" else None)
         output = BytesIO()
-        canvas.save(output, "JPEG", quality=_JPEG_QUALITY, subsampling="4:4:4", icc_profile=icc_profile)
+        image.save(output, "JPEG", quality=_JPEG_QUALITY, subsampling="4:4:4", icc_profile=icc_profile)
         files.append(output)
     return files

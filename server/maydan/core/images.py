@@ -1,4 +1,4 @@
-"""Decoding of uploaded images, with bounded memory."""
+"""Decoding and conversion of uploaded images, with bounded memory."""
 
 import asyncio
 from collections.abc import Callable
@@ -45,3 +45,20 @@ def decode_image(source: BinaryIO) -> Image.Image:
     except (OSError, ValueError, SyntaxError, EOFError) as error:
         raise UnprocessableError("file_corrupt", "image cannot be decoded") from error
     return image
+
+
+def convert_to_rgb(image: Image.Image) -> Image.Image:
+    """Transparent pixels become white. An RGB image is returned without a copy."""
+    if image.mode == "I;16":
+        image = image.point(lambda value: value / 256)  # `convert` would clip the values, not scale them.
+    if not image.has_transparency_data:
+        return image if image.mode == "RGB" else image.convert("RGB")
+    foreground = image.convert("RGBA")
+    canvas = Image.new("RGB", image.size, "white")
+    canvas.paste(foreground, mask=foreground)
+    return canvas
+
+
+def get_rgb_profile(image: Image.Image) -> bytes | None:
+    """Return the ICC profile, unless it is for a colour space that `convert_to_rgb` replaces."""
+    return image.info.get("icc_profile") if image.mode in ("RGB", "RGBA") else None

@@ -1,6 +1,7 @@
 """Inspection of uploaded files. The type is detected from the content; declared values are ignored."""
 
 import asyncio
+import re
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from io import SEEK_END, BytesIO
@@ -10,9 +11,11 @@ from PIL import Image
 from pypdf import PasswordType, PdfReader
 
 from maydan.core.errors import UnprocessableError
-from maydan.core.images import decode_image, run_on_image_thread
+from maydan.core.images import convert_to_rgb, decode_image, get_rgb_profile, run_on_image_thread
 
 _PDF_HEADER_SEARCH_BYTES = 1024
+# JPEG, PNG and HEIC. Their metadata can contain a PDF header.
+_IMAGE_SIGNATURE_PATTERN = re.compile(rb"\xff\xd8\xff|\x89PNG|.{4}ftyp", re.DOTALL)
 _JPEG_QUALITY = 88
 
 # One PDF is inspected at a time, which bounds memory and leaves the shared threads free.
@@ -36,7 +39,8 @@ async def inspect_file(source: BinaryIO, max_bytes: int) -> InspectedFile:
     if size_bytes > max_bytes:
         raise UnprocessableError("file_too_large", f"file has {size_bytes} bytes; the limit is {max_bytes}")
     source.seek(0)
-    if b"%PDF-" in source.read(_PDF_HEADER_SEARCH_BYTES):
+    header = source.read(_PDF_HEADER_SEARCH_BYTES)
+    if b"%PDF-" in header and not _IMAGE_SIGNATURE_PATTERN.match(header):
         await asyncio.get_running_loop().run_in_executor(_pdf_executor, _validate_pdf, source)
         return InspectedFile(source, "application/pdf", size_bytes)
     return await run_on_image_thread(lambda: _reencode_image(source, max_bytes))
@@ -71,6 +75,5 @@ def _encode_image(image: Image.Image) -> InspectedFile:
     if image.format == "PNG":
         image.save(output, "PNG")
         return InspectedFile(output, "image/png", output.tell())
-    # convert copies the pixels even when the mode is unchanged.
-    (image if image.mode == "RGB" else image.convert("RGB")).save(output, "JPEG", quality=_JPEG_QUALITY)
+    convert_to_rgb(image).save(output, "JPEG", quality=_JPEG_QUALITY, icc_profile=get_rgb_profile(image))
     return InspectedFile(output, "image/jpeg", output.tell())

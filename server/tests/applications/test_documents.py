@@ -2,7 +2,7 @@ from io import BytesIO
 from urllib.parse import quote
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, ImageCms
 from pypdf import PdfWriter
 
 from dev.samples import create_sample_pdf, create_sample_photo
@@ -57,6 +57,24 @@ async def test_photo_is_refused_in_a_pdf_slot(factory, applicant):
 async def test_heic_named_jpg_becomes_jpeg(applicant, draft):
     response = await upload_file(applicant, draft, create_image("HEIF"), "photo.jpg")
     assert (await download_image(applicant, response)).format == "JPEG"
+
+
+async def test_transparent_heic_becomes_white(applicant, draft):
+    response = await upload_file(applicant, draft, encode_image(Image.new("RGBA", (8, 8)), "HEIF"))
+    assert (await download_image(applicant, response)).getpixel((0, 0)) == (255, 255, 255)
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "HEIF"])
+async def test_colour_profile_is_kept(applicant, draft, image_format):
+    profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+    content = encode_image(Image.new("RGB", (8, 8)), image_format, icc_profile=profile)
+    image = await download_image(applicant, await upload_file(applicant, draft, content))
+    assert image.info["icc_profile"] == profile
+
+
+async def test_photo_whose_metadata_holds_a_pdf_header_is_accepted(applicant, draft):
+    content = encode_image(Image.new("RGB", (8, 8)), "JPEG", comment="Converted from %PDF-1.7")
+    assert (await upload_file(applicant, draft, content)).json()["mime"] == "image/jpeg"
 
 
 async def test_orientation_is_applied(applicant, draft):

@@ -36,6 +36,11 @@ async def test_transparency_becomes_white(editor):
     assert (await download_image(editor, urls["imageUrl"])).getpixel((0, 0)) == (255, 255, 255)
 
 
+async def test_16_bit_grey_keeps_its_brightness(editor):
+    urls = (await upload_image(editor, Image.new("I;16", (8, 8), 0x8000))).json()
+    assert (await download_image(editor, urls["imageUrl"])).getpixel((0, 0)) == (128, 128, 128)
+
+
 @pytest.mark.parametrize("content", [b"", b"%PDF-1.7"])
 async def test_file_that_is_not_an_image_is_refused(editor, content):
     response = await editor.post("/images", files={"file": ("photo.jpg", content)})
