@@ -117,7 +117,7 @@ function InboxCard({ entry, onPress }: { entry: InboxEntry; onPress(): void }): 
 }
 
 const styles = StyleSheet.create({
-  headerLink: { paddingHorizontal: SPACING.md },
+  headerLink: { maxWidth: '45%', paddingHorizontal: SPACING.md },
   card: { flexDirection: 'row', gap: SPACING.md },
   texts: { flex: 1, gap: 2 },
   dot: { width: 10, height: 10, marginTop: SPACING.sm, borderRadius: PILL_RADIUS },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { AppNavigation } from '../navigation/routes';
-import { SPACING } from '../theme';
+import { MAX_FONT_SCALES, SPACING } from '../theme';
 
 import { IconButton } from './Button';
 import { Text } from './Text';
@@ -31,7 +31,12 @@ export function Header({ title, leading, trailing }: HeaderProps): ReactElement 
         ))}
       <View style={styles.title}>
         {title ? (
-          <Text role="heading" variant={isFirstScreen ? 'title' : 'label'} numberOfLines={2}>
+          <Text
+            role="heading"
+            variant={isFirstScreen ? 'title' : 'label'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.title}
+          >
             {title}
           </Text>
         ) : null}
