@@ -1,4 +1,5 @@
 // API responses for the app's tests. Their types keep them in step with the OpenAPI document.
+import { getSubject } from '../../src/api/applications';
 import type {
   Application,
   ApplicationDocument,
@@ -44,6 +45,8 @@ export function createFieldDef(overrides: Partial<FieldDef> = {}): FieldDef {
     pattern: null,
     notBefore: null,
     notInFuture: false,
+    notInPast: false,
+    startsTerm: false,
     prefill: null,
     parts: [],
     ...overrides,
@@ -59,6 +62,9 @@ export const SERVICE: Service = {
   nameEn: 'Bookshop licence',
   descriptionAr: 'لبيع الكتب.',
   descriptionEn: 'For selling books.',
+  keywordsAr: '',
+  keywordsEn: '',
+  subjectKey: 'shop_name',
   feeQar: '150.00',
   processingDays: 5,
   validityMonths: 12,
@@ -135,7 +141,11 @@ export function summarizeApplication(application: Application): ApplicationSumma
     ...application,
     serviceNameAr: nameAr,
     serviceNameEn: nameEn,
-    memberName: null,
+    subject: getSubject(application.definition, application.values),
+    memberName:
+      application.definition.kind === 'membership'
+        ? getSubject(application.definition, application.values)
+        : null,
     licenceValidTo: null,
   };
 }
@@ -148,6 +158,7 @@ export function createLicence(overrides: Partial<Licence> = {}): Licence {
     holderName: 'Noora Al-Kuwari',
     serviceNameAr: SERVICE.nameAr,
     serviceNameEn: SERVICE.nameEn,
+    subject: 'Msheireb Books',
     clubNameAr: null,
     clubNameEn: null,
     issuedAt: TIMESTAMP,

@@ -35,7 +35,12 @@ export function CatalogueScreen(): ReactElement {
           </QueryView>
         </ScrollArea>
       ) : (
-        <ServiceList query={query} services={query.data?.services} searchText={searchText} />
+        <ServiceList
+          query={query}
+          services={query.data?.services}
+          searchText={searchText}
+          onClearSearch={() => setSearchText('')}
+        />
       )}
     </Screen>
   );

@@ -24,6 +24,7 @@ export function DepartmentScreen({ route }: ScreenProps<'Department'>): ReactEle
         query={query}
         services={query.data && getDepartmentServices(query.data, departmentId)}
         searchText={searchText}
+        onClearSearch={() => setSearchText('')}
       />
     </Screen>
   );

@@ -11,15 +11,16 @@ import { localize } from '../i18n';
 import { formatFee } from '../i18n/numbers';
 import type { AppNavigation } from '../navigation/routes';
 
-import { searchServices } from './catalogue';
+import { searchServices } from './searchServices';
 
 interface ServiceListProps {
   query: QueryState;
   services: Service[] | undefined;
   searchText: string;
+  onClearSearch(): void;
 }
 
-export function ServiceList({ query, services, searchText }: ServiceListProps): ReactElement {
+export function ServiceList({ query, services, searchText, onClearSearch }: ServiceListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
   return (
@@ -30,6 +31,7 @@ export function ServiceList({ query, services, searchText }: ServiceListProps): 
         icon: 'search-outline',
         title: t('common.noResults'),
         message: t('common.noResultsMessage'),
+        action: { label: t('applications.browseServices'), variant: 'secondary', onPress: onClearSearch },
       }}
       renderItem={service => (
         <CardList>

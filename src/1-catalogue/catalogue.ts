@@ -1,11 +1,10 @@
 import { t } from 'i18next';
-import partition from 'lodash/partition';
 
 import type { Catalogue } from '../api/catalogue';
 import type { Department, DocDef, Service } from '../api/types';
 import type { IconName } from '../components/Icon';
 import { localize } from '../i18n';
-import { isolateText, matchesSearch } from '../i18n/text';
+import { isolateText } from '../i18n/text';
 
 export function getDepartmentIcon(department: Department): IconName {
   return department.icon as IconName;
@@ -23,23 +22,14 @@ export function describeDepartment(catalogue: Catalogue, departmentId: string): 
     : t('catalogue.serviceCount', { count: services.length });
 }
 
-/** The service's name, followed by the member's in a membership application. */
+/** The service's name, followed by what the application is for. */
 export function formatApplicationTitle(application: {
   serviceNameAr: string;
   serviceNameEn: string;
-  memberName?: string | null;
+  subject: string | null;
 }): string {
   const serviceName = localize(application, 'serviceName');
-  return application.memberName ? `${serviceName} · ${isolateText(application.memberName)}` : serviceName;
-}
-
-/** Matches either language. Services that match by name come before those that match by description. */
-export function searchServices(services: Service[], searchText: string): Service[] {
-  const getNames = (service: Service): string => `${service.nameAr} ${service.nameEn} ${service.code}`;
-  const matches = services.filter(service =>
-    matchesSearch(`${getNames(service)} ${service.descriptionAr} ${service.descriptionEn}`, searchText),
-  );
-  return partition(matches, service => matchesSearch(getNames(service), searchText)).flat();
+  return application.subject ? `${serviceName} · ${isolateText(application.subject)}` : serviceName;
 }
 
 export function acceptsPhotos(slot: DocDef): boolean {

@@ -2,16 +2,16 @@ import uniqBy from 'lodash/uniqBy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatApplicationTitle } from '../1-catalogue/catalogue';
 import { useApplicationsQuery } from '../api/applications';
 import type { ApplicationFilter, ApplicationSummary } from '../api/types';
-import { StatusChip } from '../components/Chip';
+import { Chip, StatusChip } from '../components/Chip';
 import { FilterTabs } from '../components/FilterTabs';
 import { List } from '../components/List';
 import { Screen } from '../components/Screen';
 import type { StateViewProps } from '../components/StateView';
 import { useOpenTab } from '../components/useOpenTab';
 import { type DraftSummary, useDeviceDrafts } from '../drafts/useDeviceDrafts';
+import { localize } from '../i18n';
 import { formatTimestamp } from '../i18n/dates';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -52,11 +52,21 @@ export function MyRequestsScreen({ navigation, route }: ScreenProps<'MyRequests'
   function renderItem(item: ApplicationSummary | DraftSummary): ReactElement {
     const application = 'status' in item ? item : null;
     const status = application?.status ?? 'draft';
+    const draftLabel =
+      status === 'draft'
+        ? t('common.savedAt', { time: formatTimestamp(item.updatedAt) })
+        : t('applications.neverSubmitted');
     return (
       <RequestCard
-        overline={application?.reference ?? t('common.savedAt', { time: formatTimestamp(item.updatedAt) })}
-        chips={<StatusChip status={status} />}
-        title={formatApplicationTitle(item)}
+        overline={application?.reference ?? draftLabel}
+        chips={
+          <>
+            {application?.renewedApplicationId ? <Chip label={t('applications.renewal')} /> : null}
+            <StatusChip status={status} />
+          </>
+        }
+        title={localize(item, 'serviceName')}
+        subject={item.subject}
         detail={application ? describeProgress(application) : t('applications.savedOnDevice')}
         onPress={() => navigation.navigate(getApplicationRoute(status), { applicationId: item.id })}
       />

@@ -4,12 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../components/Card';
 import { ChipRow } from '../components/Chip';
 import { Text } from '../components/Text';
+import { isolateText } from '../i18n/text';
 import { SPACING } from '../theme';
 
 interface RequestCardProps extends PropsWithChildren {
   overline: string;
   chips: ReactNode;
   title: string;
+  subject?: string | null;
   detail: string;
   onPress(): void;
 }
@@ -19,6 +21,7 @@ export function RequestCard({
   overline,
   chips,
   title,
+  subject,
   detail,
   onPress,
   children,
@@ -32,6 +35,7 @@ export function RequestCard({
         <ChipRow>{chips}</ChipRow>
       </View>
       <Text variant="label">{title}</Text>
+      {subject ? <Text numberOfLines={2}>{isolateText(subject)}</Text> : null}
       <Text variant="caption" color="textSecondary">
         {detail}
       </Text>

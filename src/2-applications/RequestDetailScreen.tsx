@@ -5,18 +5,17 @@ import { useApplicationQuery, useCopyApplicationMutation } from '../api/applicat
 import type { Application } from '../api/types';
 import type { Action } from '../components/ActionBar';
 import { LinkButton } from '../components/Button';
-import { ChipRow, StatusChip } from '../components/Chip';
+import { Chip, ChipRow, StatusChip } from '../components/Chip';
 import { QueryView } from '../components/QueryView';
 import { Screen } from '../components/Screen';
 import { Section } from '../components/Section';
-import { Text } from '../components/Text';
 import { showErrorToast } from '../components/toast';
 import { isEditable } from '../drafts/draft';
-import { localize } from '../i18n';
 import { formatAmount } from '../i18n/numbers';
 import type { ScreenProps } from '../navigation/routes';
 
 import { AnswerList } from './AnswerList';
+import { ApplicationTitle } from './ApplicationTitle';
 import { DocumentList } from './DocumentList';
 import { getApplicationRoute } from './getApplicationRoute';
 import { StatusNotice } from './StatusNotice';
@@ -104,8 +103,9 @@ function RequestContent({ application }: { application: Application }): ReactEle
     <>
       <ChipRow>
         <StatusChip status={application.status} />
+        {application.renewedApplicationId !== null && <Chip label={t('applications.renewal')} />}
       </ChipRow>
-      <Text variant="title">{localize(definition, 'name')}</Text>
+      <ApplicationTitle application={application} />
       <StatusNotice application={application} />
       <UnsentChanges application={application} />
       {events.length > 0 && (

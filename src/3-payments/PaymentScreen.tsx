@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ApplicationTitle } from '../2-applications/ApplicationTitle';
 import { useApplicationQuery } from '../api/applications';
 import { useCheckoutMutation } from '../api/payments';
 import type { Application } from '../api/types';
@@ -11,7 +12,6 @@ import { ValueRow } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { Section } from '../components/Section';
 import { Text } from '../components/Text';
-import { localize } from '../i18n';
 import { formatDirhams, parseDirhams } from '../i18n/numbers';
 import { isolateLeftToRight, isolateText } from '../i18n/text';
 import type { ScreenProps } from '../navigation/routes';
@@ -57,8 +57,8 @@ function FeeBreakdown({ application }: { application: Application }): ReactEleme
   const total = parseDirhams(application.feeQar ?? definition.feeQar);
   return (
     <>
-      <Text variant="title">{localize(definition, 'name')}</Text>
-      <Text color="textSecondary">
+      <ApplicationTitle application={application} />
+      <Text variant="caption" color="textSecondary">
         {t('payments.reference', { reference: isolateLeftToRight(reference ?? '') })}
       </Text>
       <Section title={t('payments.breakdown')}>

@@ -1,3 +1,5 @@
+import compact from 'lodash/compact';
+import uniq from 'lodash/uniq';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,14 +25,18 @@ export function LicenceCard({ licence }: { licence: Licence }): ReactElement {
         <Logo size={32} color="onBrand" />
         {/* The dark scheme's chips lack contrast with the brand gradient. */}
         <ColorSchemeContext value="light">
-          <LicenceStateChip state={licence.state} />
+          <LicenceStateChip licence={licence} />
         </ColorSchemeContext>
       </View>
       <View>
         <Text variant="heading" color="onBrand">
           {localize(licence, 'serviceName')}
         </Text>
-        <Text color="onBrand">{isolateText(licence.holderName)}</Text>
+        {uniq(compact([licence.subject, licence.holderName])).map(name => (
+          <Text key={name} color="onBrand">
+            {isolateText(name)}
+          </Text>
+        ))}
       </View>
       <View style={styles.footer}>
         <View style={styles.details}>

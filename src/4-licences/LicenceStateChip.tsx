@@ -13,7 +13,10 @@ const STATE_TONES: Record<Licence['state'], Tone> = {
   revoked: 'error',
 };
 
-export function LicenceStateChip({ state }: Pick<Licence, 'state'>): ReactElement {
+export function LicenceStateChip({ licence }: { licence: Pick<Licence, 'state' | 'renewal'> }): ReactElement {
   const { t } = useTranslation();
+  // The expiry of a renewed licence needs no warning.
+  const state =
+    licence.state === 'expiresSoon' && licence.renewal.status === 'renewed' ? 'valid' : licence.state;
   return <Chip label={t(`licences.states.${state}`)} tone={STATE_TONES[state]} />;
 }

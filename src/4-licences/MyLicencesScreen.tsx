@@ -1,9 +1,9 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RequestCard } from '../2-applications/RequestCard';
-import { type LicenceFilter, type LicenceItem, useLicencePrefetch, useLicencesQuery } from '../api/licences';
+import { type LicenceItem, useLicencePrefetch, useLicencesQuery } from '../api/licences';
 import { FilterTabs } from '../components/FilterTabs';
 import { List } from '../components/List';
 import { Hint } from '../components/Notice';
@@ -11,24 +11,23 @@ import { Screen } from '../components/Screen';
 import type { StateViewProps } from '../components/StateView';
 import { useOpenTab } from '../components/useOpenTab';
 import { localize } from '../i18n';
-import { isolateText } from '../i18n/text';
-import type { ScreenProps } from '../navigation/routes';
+import type { ListedLicenceFilter, ScreenProps } from '../navigation/routes';
 import { SPACING } from '../theme';
 
 import { describeValidity, getClubName } from './describeLicence';
 import { LicenceStateChip } from './LicenceStateChip';
 
-const FILTERS: LicenceFilter[] = ['all', 'current', 'ended'];
+const FILTERS: ListedLicenceFilter[] = ['current', 'renewalDue', 'ended'];
 const RENEWAL_HINTS = {
   available: { icon: 'refresh-outline', color: 'accent' },
   inProgress: { icon: 'hourglass-outline', color: 'textSecondary' },
   renewed: { icon: 'checkmark-circle-outline', color: 'success' },
 } as const;
 
-export function MyLicencesScreen({ navigation }: ScreenProps<'MyLicences'>): ReactElement {
+export function MyLicencesScreen({ navigation, route }: ScreenProps<'MyLicences'>): ReactElement {
   const { t } = useTranslation();
   const openTab = useOpenTab();
-  const [filter, setFilter] = useState<LicenceFilter>('all');
+  const filter = route.params?.filter ?? 'current';
   const query = useLicencesQuery(filter);
   useLicencePrefetch(query.data);
 
@@ -37,17 +36,21 @@ export function MyLicencesScreen({ navigation }: ScreenProps<'MyLicences'>): Rea
     title: t(`licences.empty.${filter}.title`),
     message: t(`licences.empty.${filter}.message`),
     action:
-      filter === 'all'
+      filter === 'current'
         ? { label: t('applications.browseServices'), onPress: () => openTab('Catalogue') }
-        : { label: t('licences.showAll'), variant: 'secondary', onPress: () => setFilter('all') },
+        : {
+            label: t('licences.showCurrent'),
+            variant: 'secondary',
+            onPress: () => navigation.setParams({ filter: 'current' }),
+          },
   };
 
   return (
     <Screen title={t('licences.listTitle')} query={query} isScrollable={false}>
-      <FilterTabs<LicenceFilter>
+      <FilterTabs
         options={FILTERS.map(key => ({ key, label: t(`licences.filters.${key}`) }))}
         selectedKey={filter}
-        onSelect={setFilter}
+        onSelect={key => navigation.setParams({ filter: key })}
       />
       <List
         skeleton="cards"
@@ -72,12 +75,9 @@ function LicenceRow({ licence, onPress }: { licence: LicenceItem; onPress(): voi
   return (
     <RequestCard
       overline={licence.number}
-      chips={<LicenceStateChip state={licence.state} />}
-      title={
-        clubName
-          ? `${t('licences.clubMembership', { club: clubName })} · ${isolateText(licence.holderName)}`
-          : localize(licence, 'serviceName')
-      }
+      chips={<LicenceStateChip licence={licence} />}
+      title={clubName ? t('licences.clubMembership', { club: clubName }) : localize(licence, 'serviceName')}
+      subject={licence.subject}
       detail={describeValidity(licence)}
       onPress={onPress}
     >

@@ -31,7 +31,7 @@ function getSocket() {
 
 async function renderHome() {
   await renderApp(adapters);
-  await screen.findByText('Nothing is waiting for you');
+  await screen.findByText('No request is waiting for you');
 }
 
 async function closeSocket(code) {

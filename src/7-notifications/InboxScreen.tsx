@@ -21,7 +21,7 @@ import { showErrorToast } from '../components/toast';
 import { useOpenTab } from '../components/useOpenTab';
 import { localize } from '../i18n';
 import { formatTimestamp } from '../i18n/dates';
-import { preventNumberBreaks } from '../i18n/text';
+import { isolateText, preventNumberBreaks } from '../i18n/text';
 import { PILL_RADIUS, SPACING, type Tone, useColors } from '../theme';
 
 import { getNotificationLink, getPushData } from './pushData';
@@ -100,6 +100,11 @@ function InboxCard({ entry, onPress }: { entry: InboxEntry; onPress(): void }): 
       <IconTile {...KIND_ICONS[entry.kind]} />
       <View style={styles.texts}>
         <Text variant={entry.read ? 'body' : 'label'}>{localize(entry, 'title')}</Text>
+        {entry.subject ? (
+          <Text variant="captionStrong" numberOfLines={2}>
+            {isolateText(entry.subject)}
+          </Text>
+        ) : null}
         <Text variant="caption">{preventNumberBreaks(localize(entry, 'body'))}</Text>
         <Text variant="caption" color="textSecondary">
           {[upperFirst(formatTimestamp(entry.sentAt)), ...channelNames].join(' · ')}

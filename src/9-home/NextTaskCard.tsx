@@ -15,6 +15,8 @@ import { useOpenTab } from '../components/useOpenTab';
 import type { AppNavigation } from '../navigation/routes';
 import { SPACING } from '../theme';
 
+import { RenewalReminder } from './RenewalReminder';
+
 /** What this user should do next. */
 export function NextTaskCard({ user }: { user: User | null }): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +41,14 @@ export function NextTaskCard({ user }: { user: User | null }): ReactElement {
       />
     );
   }
-  return user?.role === 'reviewer' ? <QueueCounter /> : <ActionCounter />;
+  return user?.role === 'reviewer' ? (
+    <QueueCounter />
+  ) : (
+    <>
+      <ActionCounter />
+      <RenewalReminder />
+    </>
+  );
 }
 
 function QueueCounter(): ReactElement {

@@ -11,12 +11,25 @@ import {
   useUserPagedQuery,
   useUserQuery,
 } from './queries';
-import type { Application, ApplicationFilter, ApplicationSummary, Schemas } from './types';
+import type {
+  Application,
+  ApplicationFilter,
+  ApplicationSummary,
+  FormValues,
+  Schemas,
+  ServiceDefinition,
+} from './types';
 
 export const APPLICATION_LISTS_KEY = 'applications';
 
 export function getApplicationKey({ id }: { id: string }): QueryKey {
   return ['application', id];
+}
+
+/** The answer that tells applications of one service apart, such as a shop's or a member's name. */
+export function getSubject({ subjectKey }: ServiceDefinition, values: FormValues): string | null {
+  const value = subjectKey && values[subjectKey];
+  return typeof value === 'string' ? value.trim() : null;
 }
 
 export function useApplicationsQuery(filter: ApplicationFilter): PagedQuery<ApplicationSummary> {

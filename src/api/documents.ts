@@ -2,13 +2,13 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useApiClient } from './ApiClient';
 import { useUserQuery } from './queries';
-import type { ApplicationDocument } from './types';
+import type { ReusableDocument } from './types';
 
 /** The user's documents of other applications that fit the service's slots, newest first. */
 export function useReusableDocumentsQuery(
   serviceId: string,
   applicationId: string,
-): UseQueryResult<ApplicationDocument[]> {
+): UseQueryResult<ReusableDocument[]> {
   const api = useApiClient();
   return useUserQuery(
     ['reusableDocuments', applicationId],

@@ -18,6 +18,7 @@ export type ApplicationFilter = Schemas['ApplicationFilter'];
 export type ApplicationStatus = Schemas['ApplicationStatus'];
 export type ApplicationSummary = Schemas['ApplicationSummary'];
 export type ApplicationDocument = Schemas['DocumentResponse'];
+export type ReusableDocument = Schemas['ReusableDocument'];
 export type FormValues = Schemas['UpdateValuesRequest']['values'];
 export type StatusEvent = Schemas['StatusEventResponse'];
 

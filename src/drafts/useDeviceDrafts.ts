@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 
+import { getSubject } from '../api/applications';
 import { useCatalogueQuery } from '../api/catalogue';
 
 import { hasUnsentChanges } from './draft';
@@ -11,6 +12,7 @@ export interface DraftSummary {
   serviceId: string;
   serviceNameAr: string;
   serviceNameEn: string;
+  subject: string | null;
   updatedAt: string;
 }
 
@@ -38,6 +40,7 @@ export function useDeviceDrafts(): DraftSummary[] {
           serviceId: service.id,
           serviceNameAr: service.nameAr,
           serviceNameEn: service.nameEn,
+          subject: getSubject(service, draft.values),
           updatedAt: draft.savedAt,
         };
       }),

@@ -1,6 +1,8 @@
 const EASTERN_DIGITS = '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹';
 const DIRECTION_MARKS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
 const COMBINING_MARKS_AND_TATWEEL = /[\u0300-\u036F\u064B-\u065F\u0670\u0640]/g;
+// In a shorter word, the rest would match unrelated words.
+const DEFINITE_ARTICLE = /^ال(?=.{3})/;
 const GROUPED_NUMBER = /^[0-9]{1,3}(,[0-9]{3})+(\.[0-9]+)?$/;
 
 /** Removes direction marks and surrounding whitespace. */
@@ -22,12 +24,14 @@ export function normalizeNumber(text: string): string {
   return GROUPED_NUMBER.test(number) ? number.replace(/,/g, '') : number;
 }
 
-/** Whether `text` contains every word of `query`, ignoring case, diacritics and Arabic letter variants. */
+export function splitWords(text: string): string[] {
+  return text.trim().split(/\s+/);
+}
+
+/** Whether `text` contains every word of `query`, ignoring case, diacritics, letter variants and `ال`. */
 export function matchesSearch(text: string, query: string): boolean {
   const foldedText = foldText(text);
-  return foldText(query)
-    .split(/\s+/)
-    .every(word => foldedText.includes(word));
+  return splitWords(foldText(query)).every(word => foldedText.includes(word.replace(DEFINITE_ARTICLE, '')));
 }
 
 function foldText(text: string): string {

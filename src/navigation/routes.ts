@@ -3,8 +3,10 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 
 import type { ContentItem, ContentKind } from '../api/content';
 import type { RemoteFile } from '../api/files';
+import type { LicenceFilter } from '../api/licences';
 import type { ApplicationFilter } from '../api/types';
 
+export type ListedLicenceFilter = Exclude<LicenceFilter, 'all'>;
 export type ContentFilter = 'news' | 'upcoming' | 'past';
 
 /** Screens that keep the tab bar. Each tab's stack can show any of them. */
@@ -13,7 +15,7 @@ export type TabStackRoutes = {
   Catalogue: undefined;
   Department: { departmentId: string };
   MyRequests: { filter?: ApplicationFilter } | undefined;
-  MyLicences: undefined;
+  MyLicences: { filter?: ListedLicenceFilter } | undefined;
   Queue: undefined;
   NewsList: undefined;
   EventList: undefined;

@@ -29,7 +29,7 @@ NUMBER_SEND_LIMIT = RateLimit("mobile_code_per_number", 10, timedelta(hours=1))
 ADDRESS_SEND_LIMIT = RateLimit("mobile_code_per_address", 2000, timedelta(hours=1))
 
 _SMS_TEMPLATES = {
-    Language.ARABIC: "رمز التحقق في ميدان: {code}\nلا تشاركه مع أحد.",
+    Language.ARABIC: "رمز التأكيد في ميدان: {code}\nلا تشاركه مع أحد.",
     Language.ENGLISH: "Your Maydan code is {code}. Do not share it with anyone.",
 }
 

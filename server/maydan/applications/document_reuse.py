@@ -9,10 +9,17 @@ from maydan.accounts.locking import lock_account
 from maydan.accounts.models import User
 from maydan.applications.documents import get_slot, replace_document
 from maydan.applications.models import Application, Document
-from maydan.applications.queries import get_application, get_definition, is_owned_by, list_current_documents
-from maydan.applications.schemas import DocumentResponse
+from maydan.applications.queries import (
+    SUBJECT,
+    get_application,
+    get_definition,
+    is_owned_by,
+    list_current_documents,
+)
+from maydan.applications.schemas import DocumentResponse, ReusableDocument
 from maydan.applications.stored_files import delete_unused_files
 from maydan.catalogue.definitions import DocDef
+from maydan.catalogue.models import Service
 from maydan.catalogue.service import get_service
 from maydan.core.errors import FieldErrorCode, InvalidFieldsError, NotFoundError
 from maydan.core.storage import FileStorage
@@ -22,22 +29,25 @@ MAX_REUSABLE_DOCUMENTS_PER_SLOT = 5
 
 async def list_reusable_documents(
     session: AsyncSession, user: User, service_id: UUID, application_id: UUID | None
-) -> list[DocumentResponse]:
+) -> list[ReusableDocument]:
     service = await get_service(session, service_id)
     own_documents = select(Document).join(Application).where(is_owned_by(user))
     attached_documents = await session.scalars(own_documents.where(Application.id == application_id))
     seen_storage_keys = {document.storage_key for document in attached_documents}
     slots = {slot.key: slot for slot in service.required_docs}
-    candidates = await session.scalars(
-        own_documents.where(Document.is_current, Document.doc_key.in_(slots)).order_by(
-            Document.uploaded_at.desc()
-        )
+    candidates = await session.execute(
+        own_documents.add_columns(SUBJECT)
+        .join(Service)
+        .where(Document.is_current, Document.doc_key.in_(slots))
+        .order_by(Document.uploaded_at.desc())
     )
-    documents_by_slot: dict[str, list[DocumentResponse]] = {key: [] for key in slots}
-    for document in candidates:
+    documents_by_slot: dict[str, list[ReusableDocument]] = {key: [] for key in slots}
+    for document, subject in candidates:
         if document.storage_key not in seen_storage_keys and fits_slot(document, slots[document.doc_key]):
             seen_storage_keys.add(document.storage_key)
-            documents_by_slot[document.doc_key].append(DocumentResponse.model_validate(document))
+            documents_by_slot[document.doc_key].append(
+                ReusableDocument(**dict(DocumentResponse.model_validate(document)), subject=subject)
+            )
     return [
         document
         for documents in documents_by_slot.values()

@@ -8,7 +8,7 @@ from fastapi.responses import StreamingResponse
 from maydan.accounts.dependencies import CurrentUser
 from maydan.accounts.rate_limits import LIMIT_UPLOADS, LIMIT_WRITES
 from maydan.applications import document_reuse, documents
-from maydan.applications.schemas import AttachDocumentRequest, DocumentResponse
+from maydan.applications.schemas import AttachDocumentRequest, DocumentResponse, ReusableDocument
 from maydan.catalogue.definitions import Key
 from maydan.core.dependencies import AppResources, DatabaseSession
 from maydan.core.downloads import describe_response_content, get_download_headers
@@ -46,7 +46,7 @@ async def list_reusable_documents(
     user: CurrentUser,
     service_id: Annotated[UUID, Query(alias="serviceId")],
     application_id: Annotated[UUID | None, Query(alias="applicationId")] = None,
-) -> list[DocumentResponse]:
+) -> list[ReusableDocument]:
     """Earlier documents that fit the service's slots, newest first, without those of `applicationId`."""
     return await document_reuse.list_reusable_documents(session, user, service_id, application_id)
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import and_, select
+from sqlalchemy import and_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -16,7 +16,7 @@ from maydan.applications.licence_schemas import (
     RenewalStatus,
 )
 from maydan.applications.models import Application, ApplicationStatus
-from maydan.applications.renewal_rules import is_renewal_of
+from maydan.applications.renewal_rules import is_renewal_due, is_renewal_of
 from maydan.catalogue.models import Service
 from maydan.core.clock import get_today
 from maydan.core.pagination import Keyset, Page, PageQuery, PageRequest
@@ -41,6 +41,7 @@ _SELECT_ROWS = (
     select(
         *(Licence.__table__.columns[name] for name in LicenceSummary.model_fields),
         Licence.expiry_sort_key,
+        _issued_application.values[Service.subject_key].as_string().label("subject"),
         ClubMembership.club_name_ar,
         ClubMembership.club_name_en,
         Service.active.label("service_active"),
@@ -58,10 +59,14 @@ _SELECT_ROWS = (
 async def list_licences(
     session: AsyncSession, user: User, licence_filter: LicenceFilter, page_request: PageRequest
 ) -> Page[LicenceItem]:
-    statement = _SELECT_ROWS.where(Licence.owner_id == user.id)
-    if licence_filter is not LicenceFilter.ALL:
-        is_current = and_(Licence.revoked_at.is_(None), Licence.expiry_sort_key >= get_today())
-        statement = statement.where(is_current if licence_filter is LicenceFilter.CURRENT else ~is_current)
+    is_current = and_(Licence.revoked_at.is_(None), Licence.expiry_sort_key >= get_today())
+    filter_conditions = {
+        LicenceFilter.ALL: true(),
+        LicenceFilter.CURRENT: is_current,
+        LicenceFilter.RENEWAL_DUE: is_renewal_due(),
+        LicenceFilter.ENDED: ~is_current,
+    }
+    statement = _SELECT_ROWS.where(Licence.owner_id == user.id, filter_conditions[licence_filter])
     page = await PageQuery(_EARLIEST_EXPIRY_FIRST, statement, _LicenceRow).fetch_page(session, page_request)
     return Page(items=[_describe_row(row) for row in page.items], next_cursor=page.next_cursor)
 

@@ -14,6 +14,7 @@ from maydan.licences.schemas import LicenceSummary
 class LicenceFilter(StrEnum):
     ALL = "all"
     CURRENT = "current"
+    RENEWAL_DUE = "renewalDue"
     ENDED = "ended"
 
 
@@ -32,6 +33,7 @@ class Renewal(Schema):
 
 
 class LicenceFields(LicenceSummary):
+    subject: str | None = Field(description="The subject of the licence's application.")
     club_name_ar: str | None = Field(description="Set for a membership, whose holder is the member.")
     club_name_en: str | None
 

@@ -21,7 +21,11 @@ async def list_licences(
     page_request: PageParameters,
     licence_filter: Annotated[LicenceFilter, Query(alias="filter")] = LicenceFilter.ALL,
 ) -> Page[LicenceItem]:
-    """Licences and memberships, soonest expiry first. `filter=ended` selects the expired and the revoked."""
+    """Licences and memberships, soonest expiry first.
+
+    `filter=ended` selects the expired and the revoked. `filter=renewalDue` selects those that can be renewed
+    now and ended at most 60 days ago.
+    """
     return await licence_listing.list_licences(session, user, licence_filter, page_request)
 
 

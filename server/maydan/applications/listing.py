@@ -8,7 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from maydan.accounts.models import User
 from maydan.applications.models import Application, ApplicationStatus
-from maydan.applications.queries import is_owned_by
+from maydan.applications.queries import SUBJECT, is_owned_by
+from maydan.applications.renewal_rules import is_renewal_due
 from maydan.applications.schemas import ActionCounts, ApplicationFields, ApplicationFilter, ApplicationSummary
 from maydan.catalogue.definitions import ServiceKind
 from maydan.catalogue.models import Service
@@ -32,6 +33,7 @@ SUMMARY_COLUMNS = (
 _SELECT_SUMMARIES = (
     select(
         *SUMMARY_COLUMNS,
+        SUBJECT,
         case((Service.kind == ServiceKind.MEMBERSHIP, Application.values["member_name"].as_string())).label(
             "member_name"
         ),
@@ -71,5 +73,9 @@ async def count_actions(session: AsyncSession, user: User) -> ActionCounts:
         func.count()
         .filter(Application.status == ApplicationStatus.AWAITING_PAYMENT)
         .label("awaiting_payment_count"),
+        select(func.count())
+        .where(Licence.owner_id == user.id, is_renewal_due())
+        .scalar_subquery()
+        .label("renewal_due_count"),
     ).where(is_owned_by(user))
     return ActionCounts.model_validate((await session.execute(statement)).one())

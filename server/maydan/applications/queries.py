@@ -20,6 +20,9 @@ from maydan.catalogue.values import FormValues
 from maydan.core.errors import NotFoundError
 from maydan.core.text import Language
 
+# Needs a join of `Application` and `Service`.
+SUBJECT = Application.values[Service.subject_key].as_string().label("subject")
+
 
 def is_owned_by(user: User) -> ColumnElement[bool]:
     return Application.applicant_id == user.id
@@ -55,6 +58,12 @@ async def get_definition(session: AsyncSession, application: Application) -> Ser
     if application.submitted_definition is not None:
         return application.submitted_definition
     return ServiceDefinition.model_validate(await session.get_one(Service, application.service_id))
+
+
+async def get_subject(session: AsyncSession, application_id: UUID) -> str | None:
+    return await session.scalar(
+        select(SUBJECT).join_from(Application, Service).where(Application.id == application_id)
+    )
 
 
 async def list_current_documents(session: AsyncSession, application: Application) -> Sequence[Document]:

@@ -2,13 +2,12 @@
 
 from datetime import timedelta
 
-from sqlalchemy import exists, or_, select
+from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from maydan.accounts.models import User
-from maydan.applications.models import Application, ApplicationStatus
-from maydan.applications.renewal_rules import is_renewal_of
-from maydan.catalogue.models import Service
+from maydan.applications.queries import get_subject
+from maydan.applications.renewal_rules import is_renewal_due
 from maydan.core.clock import get_today
 from maydan.licences.messages import create_expiry_messages
 from maydan.licences.models import Licence
@@ -27,18 +26,9 @@ async def send_expiry_reminders(session: AsyncSession) -> None:
             select(Licence, User)
             .join(User, User.id == Licence.owner_id)
             .where(
-                Licence.renewable,
-                Licence.revoked_at.is_(None),
+                is_renewal_due(),
                 Licence.valid_to.between(today, today + timedelta(days=day_count)),
                 or_(Licence.last_reminder_days.is_(None), Licence.last_reminder_days > day_count),
-                exists().where(
-                    Application.id == Licence.application_id,
-                    Service.id == Application.service_id,
-                    Service.active,
-                ),
-                ~exists().where(
-                    is_renewal_of(Licence.application_id), Application.status != ApplicationStatus.DRAFT
-                ),
             )
             .with_for_update(of=Licence, key_share=True, skip_locked=True)
         )
@@ -51,5 +41,6 @@ async def send_expiry_reminders(session: AsyncSession) -> None:
                 NotificationKind.LICENCE_EXPIRING,
                 messages,
                 licence.application_id,
+                subject=await get_subject(session, licence.application_id),
                 licence_id=licence.id,
             )

@@ -1,16 +1,20 @@
 """Links an application to the licence that it renews, and checks that link at submission."""
 
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, select, update
+from sqlalchemy import ColumnElement, and_, bindparam, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from maydan.applications.models import Application, ApplicationStatus
 from maydan.catalogue.definitions import ServiceDefinition, ServiceKind
+from maydan.catalogue.models import Service
 from maydan.catalogue.values import FormValues
+from maydan.core.clock import get_today
 from maydan.core.errors import ConflictError
 from maydan.licences.models import Licence
+from maydan.licences.validity import RENEWAL_WINDOW_DAYS
 from maydan.memberships import service as memberships
 from maydan.memberships.schemas import MembershipForm
 
@@ -28,6 +32,24 @@ _IS_NOT_CLOSED = Application.status.not_in(bindparam("closed", list(CLOSED_STATU
 def is_renewal_of(application_id: UUID | InstrumentedAttribute[UUID]) -> ColumnElement[bool]:
     """Select the open or issued renewal of the licence of `application_id`. There is at most one."""
     return and_(Application.renewed_application_id == application_id, _IS_NOT_CLOSED)
+
+
+def is_renewal_due() -> ColumnElement[bool]:
+    """Select renewable licences that end within `RENEWAL_WINDOW_DAYS` of today, with no renewal submitted."""
+    today, window = get_today(), timedelta(days=RENEWAL_WINDOW_DAYS)
+    has_active_service = exists().where(
+        Application.id == Licence.application_id, Service.id == Application.service_id, Service.active
+    )
+    has_submitted_renewal = exists().where(
+        is_renewal_of(Licence.application_id), Application.status != ApplicationStatus.DRAFT
+    )
+    return and_(
+        Licence.renewable,
+        Licence.revoked_at.is_(None),
+        Licence.valid_to.between(today - window, today + window),
+        has_active_service.correlate(Licence),
+        ~has_submitted_renewal.correlate(Licence),
+    )
 
 
 async def get_renewed_licence(session: AsyncSession, application: Application) -> Licence | None:

@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from maydan.accounts.models import User
 from maydan.applications.models import Application
+from maydan.applications.queries import get_subject
 from maydan.core.clock import get_now
 from maydan.core.errors import ConflictError, FieldErrorCode, InvalidFieldsError, NotFoundError
 from maydan.core.text import normalize_digits, normalize_text
@@ -42,6 +43,7 @@ async def revoke_licence(session: AsyncSession, number: str, reason: str) -> Lic
         NotificationKind.LICENCE_REVOKED,
         messages,
         application.id,
+        subject=await get_subject(session, application.id),
         licence_id=licence.id,
         fallback_mobile=application.applicant_details.mobile,
     )

@@ -52,6 +52,10 @@ class DocumentResponse(Schema):
     uploaded_at: datetime
 
 
+class ReusableDocument(DocumentResponse):
+    subject: str | None = Field(description="The subject of the application that has the document.")
+
+
 class StatusEventResponse(Schema):
     id: UUID
     from_status: ApplicationStatus = Field(serialization_alias="from")
@@ -80,6 +84,7 @@ class ApplicationFields(Schema):
 class ApplicationSummary(ApplicationFields):
     service_name_ar: str
     service_name_en: str
+    subject: str | None = Field(description="The answer to the service's `subjectKey`.")
     member_name: str | None
     licence_valid_to: date | None
 
@@ -111,3 +116,4 @@ class ApplicationResponse(ApplicationContent):
 class ActionCounts(Schema):
     returned_count: int
     awaiting_payment_count: int
+    renewal_due_count: int = Field(description="Number of licences that `filter=renewalDue` lists.")

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from maydan.accounts.models import User
 from maydan.applications.issuance import issue_licence
 from maydan.applications.models import Application, ApplicationStatus, LocalizedText, StatusEvent
-from maydan.applications.queries import get_definition
+from maydan.applications.queries import get_definition, get_subject
 from maydan.core.clock import get_now
 from maydan.core.errors import InvalidStatusError, VersionConflictError
 from maydan.notifications.changes import publish_application_change
@@ -113,5 +113,6 @@ async def _notify_applicant(session: AsyncSession, application: Application, kin
         kind,
         messages,
         application.id,
+        subject=await get_subject(session, application.id),
         fallback_mobile=application.applicant_details.mobile,
     )

@@ -74,6 +74,10 @@ class FieldDef(LabelledDefinition):
     )
     not_before: Key | None = Field(default=None, description="Key of the date field that this date follows.")
     not_in_future: bool = Field(default=False, description="Whether a date after today is out of range.")
+    not_in_past: bool = Field(default=False, description="Whether a date before today is out of range.")
+    starts_term: bool = Field(
+        default=False, description="Whether the licence starts no earlier than this date."
+    )
     prefill: Literal["fullName", "idNumber"] | None = Field(
         default=None, description="The profile value that a new draft starts with."
     )
@@ -85,6 +89,8 @@ class FieldDef(LabelledDefinition):
             raise ValueError("options are required for type=select and not allowed for other types")
         if self.minimum > self.maximum:
             raise ValueError(f"minimum={self.minimum} exceeds maximum={self.maximum}")
+        if self.starts_term and self.type is not FieldType.DATE:
+            raise ValueError(f"startsTerm requires type=date, not type={self.type}")
         require_unique_keys([option.key for option in self.options], "options")
         if self.type is FieldType.ADDRESS and not self.parts:
             self.parts = ADDRESS_PARTS
@@ -127,11 +133,25 @@ class ServiceDefinition(Definition):
     name_en: Label
     description_ar: Label
     description_en: Label
+    keywords_ar: str = Field(default="", description="Further words by which the search finds the service.")
+    keywords_en: str = ""
     fee_qar: Decimal = Field(ge=0, max_digits=12, decimal_places=2)
     processing_days: int = Field(ge=1, le=365)
     validity_months: int | None = Field(ge=1, le=1200)
     fields: list[FieldDef]
     required_docs: list[DocDef]
+    subject_key: Key | None = Field(
+        default=None, description="The text field whose answer tells the service's applications apart."
+    )
+
+    @model_validator(mode="after")
+    def complete_subject_key(self) -> Self:
+        text_fields = [field for field in self.fields if field.type is FieldType.TEXT]
+        if self.subject_key is None:
+            self.subject_key = next((field.key for field in text_fields if field.prefill is None), None)
+        elif all(field.key != self.subject_key for field in text_fields):
+            raise ValueError(f"subjectKey={self.subject_key} is not the key of a text field")
+        return self
 
     @model_validator(mode="after")
     def validate_keys(self) -> Self:

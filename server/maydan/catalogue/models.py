@@ -31,6 +31,9 @@ class Service(Entity):
     name_en: Mapped[str]
     description_ar: Mapped[str]
     description_en: Mapped[str]
+    keywords_ar: Mapped[str] = mapped_column(server_default="")
+    keywords_en: Mapped[str] = mapped_column(server_default="")
+    subject_key: Mapped[str | None]
     fields: Mapped[list[FieldDef]] = mapped_column(TypedJson(list[FieldDef]))
     required_docs: Mapped[list[DocDef]] = mapped_column(TypedJson(list[DocDef]))
     fee_qar: Mapped[Decimal]

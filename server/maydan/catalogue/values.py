@@ -95,6 +95,7 @@ def _parse_date(field: FieldDef, text: str) -> str:
     except ValueError as error:
         raise _InvalidValueError(FieldErrorCode.INVALID) from error
     _require_condition(not (field.not_in_future and value > get_today()), FieldErrorCode.OUT_OF_RANGE)
+    _require_condition(not (field.not_in_past and value < get_today()), FieldErrorCode.OUT_OF_RANGE)
     return value.isoformat()
 
 

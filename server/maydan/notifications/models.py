@@ -45,6 +45,7 @@ class Notification(Entity):
     title_en: Mapped[str]
     body_ar: Mapped[str]
     body_en: Mapped[str]
+    subject: Mapped[str | None]
     channels: Mapped[list[Channel]] = mapped_column(TypedJson(list[Channel]))
     sent_at: Mapped[datetime] = mapped_column(default=get_now)
     read: Mapped[bool] = mapped_column(default=False)

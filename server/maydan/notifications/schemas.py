@@ -16,6 +16,7 @@ class NotificationResponse(Schema):
     title_en: str
     body_ar: str
     body_en: str
+    subject: str | None = Field(description="The subject of the application. No other channel carries it.")
     channels: list[Channel]
     sent_at: datetime
     read: bool

@@ -21,11 +21,13 @@ async def notify_user(
     kind: NotificationKind,
     messages: dict[Language, Message],
     application_id: UUID,
+    subject: str | None = None,
     licence_id: UUID | None = None,
     fallback_mobile: str = "",
 ) -> None:
     """Write the inbox entry and its outbox rows in the caller's transaction.
 
+    Only the inbox shows `subject`.
     The SMS goes to `fallback_mobile` while the profile's number is unverified.
     """
     if user.deleted_at is not None:
@@ -38,6 +40,7 @@ async def notify_user(
         application_id=application_id,
         licence_id=licence_id,
         kind=kind,
+        subject=subject,
         title_ar=messages[Language.ARABIC].title,
         title_en=messages[Language.ENGLISH].title,
         body_ar=messages[Language.ARABIC].body,

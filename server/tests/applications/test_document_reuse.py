@@ -78,3 +78,9 @@ async def test_account_deletion_keeps_bytes_that_a_submission_shares(
     await attach_lease(applicant, draft, submitted_application["documents"][0])
     (await applicant.delete("/me")).raise_for_status()
     assert (await reviewer.get(submitted_application["documents"][0]["fileUrl"])).content.startswith(b"%PDF")
+
+
+async def test_offer_names_the_subject_of_its_application(factory, applicant):
+    application = await factory.create_application(applicant, "submitted", centre_name="Souq Copies")
+    documents = await applicant.get_json("/documents/reusable", serviceId=application["serviceId"])
+    assert [document["subject"] for document in documents] == ["Souq Copies"]

@@ -35,4 +35,20 @@ async def test_list_excludes_other_users(factory, applicant):
 async def test_action_counts_cover_returned_and_awaiting_payment(factory, applicant):
     for status in ("returned", "returned", "awaitingPayment", "submitted"):
         await factory.create_application(applicant, status)
-    assert await applicant.get_json("/me/action-counts") == {"returnedCount": 2, "awaitingPaymentCount": 1}
+    assert await applicant.get_json("/me/action-counts") == {
+        "returnedCount": 2,
+        "awaitingPaymentCount": 1,
+        "renewalDueCount": 0,
+    }
+
+
+async def test_action_counts_cover_licences_to_renew(factory, applicant):
+    for remaining_days in (3, 200):
+        await factory.create_licence(applicant, remaining_days=remaining_days)
+    await factory.create_licence(await factory.create_applicant(), remaining_days=3)
+    assert (await applicant.get_json("/me/action-counts"))["renewalDueCount"] == 1
+
+
+async def test_row_names_its_subject(factory, applicant):
+    await factory.create_application(applicant, centre_name="Souq Copies")
+    assert (await applicant.get_json("/applications"))["items"][0]["subject"] == "Souq Copies"

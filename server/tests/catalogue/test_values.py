@@ -36,6 +36,7 @@ def test_valid_value_is_normalized(attributes, typed_value, expected):
         ({"max_length": 2}, "abc", {"field": "too_long"}),
         ({"type": "number"}, "1,5", {"field": "invalid"}),
         ({"type": "number", "maximum": 9}, "10", {"field": "out_of_range"}),
+        ({"type": "date", "not_in_past": True}, "2001-01-01", {"field": "out_of_range"}),
         ({"type": "date"}, "2027-02-30", {"field": "invalid"}),
         (
             {"type": "select", "options": [{"key": "a", "label_ar": "أ", "label_en": "A"}]},

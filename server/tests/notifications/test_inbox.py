@@ -41,3 +41,14 @@ async def test_outcome_goes_by_sms_and_email_with_every_preference_disabled(fact
     await applicant.put("/me/notification-preferences", json=DISABLED_PREFERENCES)
     await send_notification(factory, applicant, NotificationKind.REJECTED)
     assert get_sent_channels() == ["email", "sms"]
+
+
+async def test_entry_names_the_subject(factory, applicant):
+    await factory.create_application(applicant, "submitted", centre_name="Souq Copies")
+    assert (await applicant.get_json("/notifications"))["items"][0]["subject"] == "Souq Copies"
+
+
+async def test_sms_and_email_omit_the_subject(factory, applicant):
+    await factory.create_application(applicant, "submitted", centre_name="Souq Copies")
+    await factory.deliver_outbox()
+    assert ["Souq Copies" in message.text for message in sent_messages] == [False, False]

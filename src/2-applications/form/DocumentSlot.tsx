@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { describeAcceptedFiles } from '../../1-catalogue/catalogue';
-import type { ApplicationDocument, DocDef } from '../../api/types';
+import type { ApplicationDocument, DocDef, ReusableDocument } from '../../api/types';
 import { useIsOnline } from '../../api/useIsOnline';
 import { LinkButton } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -33,7 +33,7 @@ interface DocumentSlotProps {
   draftId: string;
   definition: DocDef;
   uploaded: ApplicationDocument | undefined;
-  reusableDocuments: ApplicationDocument[];
+  reusableDocuments: ReusableDocument[];
   flag: Flag | undefined;
 }
 

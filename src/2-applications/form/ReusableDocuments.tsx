@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import type { ApplicationDocument } from '../../api/types';
+import type { ReusableDocument } from '../../api/types';
 import { useIsOnline } from '../../api/useIsOnline';
 import { LinkButton } from '../../components/Button';
 import { RequestError } from '../../components/Notice';
@@ -19,12 +19,11 @@ import { convertToRemoteFile, getFileIcon } from '../documents';
 interface ReusableDocumentsProps {
   draftId: string;
   /** Newest first. */
-  documents: ApplicationDocument[];
+  documents: ReusableDocument[];
 }
 
 /** Offers the user's earlier documents for one slot: the newest at once, and the others on request. */
 export function ReusableDocuments({ draftId, documents }: ReusableDocumentsProps): ReactElement | null {
-  const { t } = useTranslation();
   const colors = useColors();
   const navigation = useNavigation<AppNavigation>();
   const isOnline = useIsOnline();
@@ -45,7 +44,7 @@ export function ReusableDocuments({ draftId, documents }: ReusableDocumentsProps
           icon={getFileIcon(source.mime)}
           tone="neutral"
           title={isolateText(source.fileName)}
-          subtitle={t('applications.reuse.addedOn', { date: formatDate(getCalendarDate(source.uploadedAt)) })}
+          subtitle={describeOrigin(source)}
           onPress={() =>
             navigation.navigate('FileViewer', { title: source.fileName, file: convertToRemoteFile(source) })
           }
@@ -68,6 +67,13 @@ export function ReusableDocuments({ draftId, documents }: ReusableDocumentsProps
       <RequestError error={reuse.error} />
     </View>
   );
+}
+
+function describeOrigin({ subject, uploadedAt }: ReusableDocument): string {
+  const date = formatDate(getCalendarDate(uploadedAt));
+  return subject
+    ? t('applications.reuse.addedFor', { subject: isolateText(subject), date })
+    : t('applications.reuse.addedOn', { date });
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,8 @@
-import findLast from 'lodash/findLast';
 import sortBy from 'lodash/sortBy';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useMembershipsQuery } from '../../api/licences';
 import type { Application, ServiceDefinition } from '../../api/types';
 import type { FormField } from '../../components/form/formField';
 import { FormFields, type FormFieldsProps } from '../../components/form/FormFields';
@@ -12,6 +10,7 @@ import type { FormData } from '../../components/form/useConfiguredForm';
 import { getPartValues, getText } from '../../components/form/validation';
 
 import { MembershipTypeField } from './MembershipTypeField';
+import { useClubAddresses } from './useClubAddresses';
 
 interface MembershipFieldsProps extends Required<FormFieldsProps> {
   definition: ServiceDefinition;
@@ -27,23 +26,16 @@ export function MembershipFields({
 }: MembershipFieldsProps): ReactElement {
   const { t } = useTranslation();
   const form = useFormContext<FormData>();
-  const memberships = useMembershipsQuery().data ?? [];
-  const clubs = definition.fields.find(({ key }) => key === 'club')?.options ?? [];
+  const clubAddresses = useClubAddresses(definition);
   const addressParts = fields.find(({ key }) => key === 'address')?.parts ?? [];
-
-  function getClubAddress(clubKey: string): Record<string, string> {
-    return (
-      findLast(memberships, { clubKey })?.address ?? clubs.find(club => club.key === clubKey)?.address ?? {}
-    );
-  }
 
   /** Keeps an address that the user has typed. */
   function prefillAddress(clubKey: string): void {
     const values = form.getValues('values');
     const address = getPartValues(values, 'address');
-    const previousAddress = getClubAddress(getText(values, 'club'));
+    const previousAddress = clubAddresses.get(getText(values, 'club')) ?? {};
     if (addressParts.every(({ key }) => ['', previousAddress[key]].includes(getText(address, key)))) {
-      const clubAddress = getClubAddress(clubKey);
+      const clubAddress = clubAddresses.get(clubKey) ?? {};
       addressParts.forEach(({ key }) => form.setValue(`values.address.${key}`, clubAddress[key] ?? ''));
       form.clearErrors('values.address');
     }

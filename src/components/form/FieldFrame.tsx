@@ -98,7 +98,7 @@ function describeFieldError(field: FormField, errorCode: string): string {
     case 'out_of_range':
       return field.type === 'number'
         ? t('form.outOfRange', { minimum: field.minimum, maximum: field.maximum })
-        : t(field.notInFuture ? 'form.inFuture' : 'form.invalid');
+        : t(field.notInFuture ? 'form.inFuture' : 'form.inPast');
     default:
       return field.invalidMessage ?? t(field.type === 'number' ? 'form.invalidNumber' : 'form.invalid');
   }

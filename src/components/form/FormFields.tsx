@@ -1,7 +1,9 @@
+import { t } from 'i18next';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme';
+import { Text } from '../Text';
 
 import { DateField } from './DateField';
 import { FieldLabel, type FieldProps } from './FieldFrame';
@@ -49,6 +51,9 @@ function AddressField({ field, path }: FieldProps): ReactElement {
   return (
     <View role="group" aria-label={field.label} style={styles.address}>
       <FieldLabel field={field} />
+      <Text variant="caption" color="textSecondary">
+        {t('form.addressHint')}
+      </Text>
       <View style={styles.parts}>
         {field.parts?.map(part => (
           <View key={part.key} style={styles.part}>

@@ -5,7 +5,10 @@ import { localize } from '../../i18n';
 
 /** The configuration of one input. The server's `FieldDef` converts to it; the app's own forms declare it. */
 export interface FormField extends Partial<
-  Pick<FieldDef, 'required' | 'maxLength' | 'minimum' | 'maximum' | 'pattern' | 'notBefore' | 'notInFuture'>
+  Pick<
+    FieldDef,
+    'required' | 'maxLength' | 'minimum' | 'maximum' | 'pattern' | 'notBefore' | 'notInFuture' | 'notInPast'
+  >
 > {
   key: string;
   type: FieldDef['type'];

@@ -27,6 +27,7 @@ it.each([
   [{ type: 'number' }, '1,5', { field: 'invalid' }],
   [{ type: 'select', options: [{ key: 'a' }] }, 'removed', { field: 'invalid' }],
   [{ type: 'date', notInFuture: true }, '2999-01-01', { field: 'out_of_range' }],
+  [{ type: 'date', notInPast: true }, '2001-01-01', { field: 'out_of_range' }],
   [{ type: 'address', parts: [ZONE] }, { zone: '0' }, { 'field.zone': 'out_of_range' }],
 ])('refuses for %j the value %j', (attributes, value, expectedCodes) => {
   expect(validateValue(attributes, value)).toEqual(expectedCodes);

@@ -50,7 +50,7 @@ function validateScalar(field: FormField, values: FormValues): FieldErrorCode | 
     case 'number':
       return validateNumber(field, normalizeNumber(text));
     case 'date':
-      if (field.notInFuture && text > getCalendarDate()) {
+      if ((field.notInFuture && text > getCalendarDate()) || (field.notInPast && text < getCalendarDate())) {
         return 'out_of_range';
       }
       return field.notBefore && text < getText(values, field.notBefore) ? 'before_start' : null;

@@ -12,6 +12,8 @@ services:
     nameAr: ترخيص مكتب استشارات فنية وثقافية
     descriptionEn: For an office that advises on art collections and cultural projects.
     descriptionAr: لمكتب يقدّم المشورة في المقتنيات الفنية والمشاريع الثقافية.
+    keywordsEn: consultant, consultancy
+    keywordsAr: استشاري
     feeQar: "1000.00"
     processingDays: 10
     validityMonths: 12
@@ -49,6 +51,8 @@ services:
     nameAr: ترخيص تعليم العزف على الآلات الموسيقية
     descriptionEn: For a centre that teaches children or adults to play musical instruments.
     descriptionAr: لمركز يعلّم الصغار أو الكبار العزف على الآلات الموسيقية.
+    keywordsEn: music school, lessons, piano, oud
+    keywordsAr: موسيقى، معهد، دروس
     feeQar: "1000.00"
     processingDays: 10
     validityMonths: 12
@@ -86,6 +90,8 @@ services:
     nameAr: ترخيص إعداد الحفلات والفعاليات الفنية العامة وتنظيمها
     descriptionEn: For a business that plans and stages public concerts and arts events.
     descriptionAr: لمنشأة تعدّ الحفلات والفعاليات الفنية العامة وتنظّمها.
+    keywordsEn: party, organizer, festival
+    keywordsAr: حفلة، مهرجان، متعهد
     feeQar: "2000.00"
     processingDays: 10
     validityMonths: 12
@@ -129,6 +135,8 @@ services:
     nameAr: ترخيص مزاولة فنون الأداء الحركي
     descriptionEn: For teaching or presenting dance and other movement arts.
     descriptionAr: لتعليم الرقص وفنون الأداء الحركي أو تقديم عروضها.
+    keywordsEn: dance, ballet
+    keywordsAr: رقص، باليه، استعراض
     feeQar: "750.00"
     processingDays: 10
     validityMonths: 12
@@ -168,6 +176,8 @@ services:
     nameAr: تصريح إقامة فعالية ثقافية أو فنية
     descriptionEn: For holding one concert, exhibition or other cultural event that is open to the public.
     descriptionAr: لإقامة حفل أو معرض أو فعالية ثقافية واحدة مفتوحة للجمهور.
+    keywordsEn: concert, party, exhibition, festival
+    keywordsAr: حفلة، مهرجان، معرض، أمسية
     feeQar: "150.00"
     processingDays: 5
     validityMonths: 1
@@ -189,6 +199,8 @@ services:
         labelEn: Event date
         labelAr: تاريخ الفعالية
         type: date
+        notInPast: true
+        startsTerm: true
       - key: expected_attendance
         labelEn: Expected attendance
         labelAr: عدد الحضور المتوقع
@@ -215,13 +227,15 @@ services:
     nameAr: تصريح عرض مسرحي
     descriptionEn: For staging a play before the public, in a theatre or at an open-air venue.
     descriptionAr: لتقديم مسرحية أمام الجمهور، في مسرح أو في موقع مفتوح.
+    keywordsEn: theater, play, show
+    keywordsAr: مسرحية
     feeQar: "150.00"
     processingDays: 10
     validityMonths: 3
     fields:
       - key: play_title
         labelEn: Play title
-        labelAr: عنوان المسرحية
+        labelAr: اسم المسرحية
       - key: playwright
         labelEn: Playwright
         labelAr: مؤلف المسرحية
@@ -232,6 +246,8 @@ services:
         labelEn: Opening date
         labelAr: تاريخ الافتتاح
         type: date
+        notInPast: true
+        startsTerm: true
       - key: performance_count
         labelEn: Number of performances
         labelAr: عدد العروض
@@ -263,6 +279,8 @@ services:
     nameAr: ترخيص تأسيس فرقة فنية أو شعبية
     descriptionEn: For founding a troupe that performs music, theatre or folk arts.
     descriptionAr: لتأسيس فرقة تقدّم الموسيقى أو المسرح أو الفنون الشعبية.
+    keywordsEn: band, group, folklore
+    keywordsAr: عرضة، تراث
     feeQar: "0.00"
     processingDays: 20
     validityMonths: 24

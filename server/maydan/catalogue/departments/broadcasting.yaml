@@ -12,6 +12,8 @@ services:
     nameAr: ترخيص محطة إذاعية
     descriptionEn: For setting up and running a radio station on an assigned frequency.
     descriptionAr: لإنشاء محطة إذاعية وتشغيلها على تردد مخصص.
+    keywordsEn: FM, broadcast
+    keywordsAr: راديو، إذاعة
     feeQar: "20000.00"
     processingDays: 45
     validityMonths: 60
@@ -65,6 +67,8 @@ services:
     nameAr: ترخيص قناة تلفزيونية
     descriptionEn: For setting up a television channel that broadcasts from Qatar.
     descriptionAr: لإنشاء قناة تلفزيونية تبث من قطر.
+    keywordsEn: TV, satellite
+    keywordsAr: تلفاز، فضائية
     feeQar: "50000.00"
     processingDays: 60
     validityMonths: 60
@@ -124,6 +128,8 @@ services:
     nameAr: ترخيص خدمة بث عبر الإنترنت
     descriptionEn: For offering live or on-demand audio and video over the internet.
     descriptionAr: لتقديم محتوى مسموع أو مرئي عبر الإنترنت، مباشرةً أو عند الطلب.
+    keywordsEn: podcast, online
+    keywordsAr: بودكاست، منصة
     feeQar: "5000.00"
     processingDays: 20
     validityMonths: 24
@@ -167,6 +173,8 @@ services:
     nameAr: تصريح مؤقت للنقل الخارجي المباشر
     descriptionEn: For broadcasting an event live from its venue for a limited time.
     descriptionAr: لنقل فعالية على الهواء مباشرةً من موقعها لمدة محدودة.
+    keywordsEn: live, TV
+    keywordsAr: بث، تغطية
     feeQar: "500.00"
     processingDays: 5
     validityMonths: 1
@@ -181,6 +189,8 @@ services:
         labelEn: Start date
         labelAr: تاريخ البدء
         type: date
+        notInPast: true
+        startsTerm: true
       - key: end_date
         labelEn: End date
         labelAr: تاريخ الانتهاء

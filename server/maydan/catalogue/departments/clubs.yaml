@@ -13,6 +13,8 @@ services:
     nameAr: عضوية نادٍ رياضي
     descriptionEn: Join a sports club, register a member of your family, or renew a membership for a year.
     descriptionAr: انضم إلى نادٍ رياضي، أو سجّل أحد أفراد أسرتك، أو جدّد العضوية لمدة سنة.
+    keywordsEn: join, subscription, child, football
+    keywordsAr: نادي، اشتراك، تسجيل، أطفال، كرة القدم
     feeQar: "100.00"
     processingDays: 3
     validityMonths: 12

@@ -12,6 +12,8 @@ services:
     nameAr: ترخيص مطبعة
     descriptionEn: For running a press that prints books, periodicals or commercial material.
     descriptionAr: لتشغيل مطبعة تطبع الكتب أو الدوريات أو المواد التجارية.
+    keywordsEn: printer, print shop
+    keywordsAr: طباعة
     feeQar: "3000.00"
     processingDays: 15
     validityMonths: 12
@@ -61,6 +63,8 @@ services:
     nameAr: ترخيص دار نشر
     descriptionEn: For publishing and selling books under your own imprint.
     descriptionAr: لنشر الكتب وبيعها باسم دار النشر الخاصة بك.
+    keywordsEn: publisher, books
+    keywordsAr: ناشر، كتب
     feeQar: "1500.00"
     processingDays: 10
     validityMonths: 12
@@ -108,6 +112,8 @@ services:
     nameAr: ترخيص مكتبة لبيع الكتب
     descriptionEn: For selling books and other publications to the public from a shop.
     descriptionAr: لبيع الكتب والمطبوعات للجمهور في محل تجاري.
+    keywordsEn: bookstore, library, stationery
+    keywordsAr: كتاب، قرطاسية
     feeQar: "500.00"
     processingDays: 5
     validityMonths: 12
@@ -148,6 +154,8 @@ services:
     nameAr: ترخيص استيراد المطبوعات وتوزيعها
     descriptionEn: For bringing publications from abroad and supplying them to outlets in Qatar.
     descriptionAr: لاستيراد المطبوعات من الخارج وتوزيعها على منافذ البيع في قطر.
+    keywordsEn: books, magazines
+    keywordsAr: كتب، مجلات
     feeQar: "1500.00"
     processingDays: 10
     validityMonths: 12
@@ -191,6 +199,8 @@ services:
     nameAr: ترخيص إصدار صحيفة
     descriptionEn: For issuing a printed newspaper under a named editor-in-chief.
     descriptionAr: لإصدار صحيفة مطبوعة يتولاها رئيس تحرير مسؤول.
+    keywordsEn: press, daily
+    keywordsAr: جريدة، صحافة
     feeQar: "10000.00"
     processingDays: 30
     validityMonths: 12
@@ -244,6 +254,8 @@ services:
     nameAr: ترخيص إصدار مجلة
     descriptionEn: For issuing a general or specialist magazine at regular intervals.
     descriptionAr: لإصدار مجلة عامة أو متخصصة بصفة دورية.
+    keywordsEn: journal, periodical
+    keywordsAr: دورية
     feeQar: "2500.00"
     processingDays: 20
     validityMonths: 12
@@ -294,6 +306,8 @@ services:
     nameAr: ترخيص موقع إخباري إلكتروني
     descriptionEn: For running a website that publishes news and reports from Qatar.
     descriptionAr: لتشغيل موقع إلكتروني ينشر الأخبار والتقارير من قطر.
+    keywordsEn: online newspaper
+    keywordsAr: جريدة، صحيفة، أخبار
     feeQar: "1000.00"
     processingDays: 15
     validityMonths: 12
@@ -329,6 +343,8 @@ services:
     nameAr: إجازة طباعة كتاب
     descriptionEn: For having a manuscript approved before it goes to a press in Qatar.
     descriptionAr: لإجازة مخطوطة كتاب قبل طباعتها داخل قطر.
+    keywordsEn: publish, author, novel
+    keywordsAr: نشر، تأليف، رواية، فسح
     feeQar: "0.00"
     processingDays: 10
     validityMonths: 12
@@ -379,6 +395,8 @@ services:
     nameAr: إصدار الرقم الدولي المعياري للكتاب (ردمك)
     descriptionEn: For getting the number that identifies your book to shops and libraries worldwide.
     descriptionAr: للحصول على الرقم الذي يعرّف كتابك لدى المكتبات ومنافذ البيع حول العالم.
+    keywordsEn: publish, barcode
+    keywordsAr: نشر، ترقيم، باركود
     feeQar: "50.00"
     processingDays: 2
     validityMonths: null
@@ -420,6 +438,8 @@ services:
     nameAr: إصدار رقم الإيداع القانوني
     descriptionEn: For recording a new work in the national collection before it is distributed.
     descriptionAr: لتسجيل مصنف جديد في المجموعة الوطنية قبل توزيعه.
+    keywordsEn: publish, book
+    keywordsAr: نشر، كتاب
     feeQar: "0.00"
     processingDays: 2
     validityMonths: null
@@ -464,6 +484,8 @@ services:
     nameAr: الإفراج عن شحنة مطبوعات مستوردة
     descriptionEn: For clearing a shipment of books or periodicals that is held at a port of entry.
     descriptionAr: للإفراج عن شحنة كتب أو دوريات وصلت إلى أحد منافذ الدولة.
+    keywordsEn: customs, books
+    keywordsAr: جمارك، تخليص، كتب
     feeQar: "100.00"
     processingDays: 3
     validityMonths: 1
@@ -484,6 +506,7 @@ services:
         labelEn: Arrival date
         labelAr: تاريخ الوصول
         type: date
+        startsTerm: true
       - key: copy_count
         labelEn: Number of copies
         labelAr: عدد النسخ
@@ -506,6 +529,8 @@ services:
     nameAr: الموافقة على إصدار نشرة لبعثة دبلوماسية
     descriptionEn: For an embassy or consulate that plans to circulate a bulletin in Qatar.
     descriptionAr: للسفارات والقنصليات الراغبة في إصدار نشرة وتوزيعها في قطر.
+    keywordsEn: embassy, newsletter
+    keywordsAr: سفارة
     feeQar: "0.00"
     processingDays: 10
     validityMonths: null
@@ -544,6 +569,8 @@ services:
     nameAr: تصريح إقامة معرض للكتاب
     descriptionEn: For holding a temporary fair where books are shown and sold.
     descriptionAr: لإقامة معرض مؤقت تُعرض فيه الكتب وتُباع.
+    keywordsEn: exhibition
+    keywordsAr: كتب
     feeQar: "500.00"
     processingDays: 10
     validityMonths: 1
@@ -555,6 +582,8 @@ services:
         labelEn: Start date
         labelAr: تاريخ البدء
         type: date
+        notInPast: true
+        startsTerm: true
       - key: end_date
         labelEn: End date
         labelAr: تاريخ الانتهاء
@@ -586,6 +615,8 @@ services:
     nameAr: ترخيص مكتب ترجمة
     descriptionEn: For offering written translation and interpreting to the public.
     descriptionAr: لتقديم خدمات الترجمة التحريرية والشفهية للجمهور.
+    keywordsEn: translator
+    keywordsAr: مترجم
     feeQar: "1000.00"
     processingDays: 7
     validityMonths: 12
@@ -620,6 +651,8 @@ services:
     nameAr: ترخيص مركز لتصوير المستندات والتجليد
     descriptionEn: For a shop that copies, scans and binds documents.
     descriptionAr: لمحل يقدّم خدمات تصوير المستندات ومسحها وتجليدها.
+    keywordsEn: photocopy
+    keywordsAr: نسخ، طباعة
     feeQar: "150.00"
     processingDays: 3
     validityMonths: 12
@@ -647,6 +680,8 @@ services:
     nameAr: إصدار بطاقة صحفية
     descriptionEn: For journalists who need to show their profession when covering events.
     descriptionAr: للصحفيين لإثبات صفتهم المهنية عند تغطية الفعاليات.
+    keywordsEn: journalist, reporter
+    keywordsAr: صحافة، إعلامي، مراسل
     feeQar: "150.00"
     processingDays: 5
     validityMonths: 12
@@ -698,6 +733,8 @@ services:
     nameAr: ترخيص مكتب لوكالة أنباء أجنبية
     descriptionEn: For a news agency based abroad that is opening a bureau in Qatar.
     descriptionAr: لوكالة أنباء أجنبية ترغب في افتتاح مكتب لها في قطر.
+    keywordsEn: correspondent
+    keywordsAr: مراسل، أخبار
     feeQar: "5000.00"
     processingDays: 30
     validityMonths: 12
@@ -738,6 +775,8 @@ services:
     nameAr: ترخيص وكالة دعاية وإعلان
     descriptionEn: For a company that designs and places advertising for clients.
     descriptionAr: لشركة تصمم الإعلانات وتنشرها لحساب عملائها.
+    keywordsEn: ads, marketing
+    keywordsAr: إعلانات، تسويق
     feeQar: "5000.00"
     processingDays: 10
     validityMonths: 12
@@ -778,6 +817,8 @@ services:
     nameAr: ترخيص مكتب علاقات عامة
     descriptionEn: For an office that manages media relations and campaigns for clients.
     descriptionAr: لمكتب يدير العلاقات الإعلامية والحملات لحساب عملائه.
+    keywordsEn: PR, media
+    keywordsAr: إعلام
     feeQar: "5000.00"
     processingDays: 10
     validityMonths: 12
@@ -823,6 +864,8 @@ services:
     nameAr: ترخيص الدعاية والإعلان لصنّاع المحتوى الأفراد
     descriptionEn: For individuals who publish paid promotions on their social media accounts.
     descriptionAr: للأفراد الذين ينشرون إعلانات مدفوعة على حساباتهم في منصات التواصل.
+    keywordsEn: influencer, blogger, social media
+    keywordsAr: مؤثر، مشاهير، إعلانات، سوشيال ميديا
     feeQar: "1500.00"
     processingDays: 7
     validityMonths: 12
@@ -874,6 +917,8 @@ services:
     nameAr: ترخيص شركة إنتاج فني
     descriptionEn: For a company that produces films, programmes or music.
     descriptionAr: لشركة تنتج الأفلام أو البرامج أو الأعمال الموسيقية.
+    keywordsEn: film, movie, video
+    keywordsAr: أفلام، فيديو
     feeQar: "5000.00"
     processingDays: 15
     validityMonths: 12
@@ -916,6 +961,8 @@ services:
     nameAr: تصريح تصوير أرضي
     descriptionEn: For filming or photographing at public locations from the ground.
     descriptionAr: للتصوير السينمائي أو الفوتوغرافي في الأماكن العامة من الأرض.
+    keywordsEn: shoot, movie, video, photography
+    keywordsAr: فيلم، فيديو
     feeQar: "150.00"
     processingDays: 10
     validityMonths: 6
@@ -941,6 +988,8 @@ services:
         labelEn: Start date
         labelAr: تاريخ البدء
         type: date
+        notInPast: true
+        startsTerm: true
       - key: end_date
         labelEn: End date
         labelAr: تاريخ الانتهاء
@@ -968,6 +1017,8 @@ services:
     nameAr: تصريح تصوير جوي
     descriptionEn: For filming from a drone or another aircraft, after civil aviation approval.
     descriptionAr: للتصوير بطائرة مسيّرة أو غيرها، بعد موافقة الطيران المدني.
+    keywordsEn: drone, photography
+    keywordsAr: درون، طائرة مسيّرة
     feeQar: "750.00"
     processingDays: 15
     validityMonths: 1
@@ -999,6 +1050,8 @@ services:
         labelEn: Flight date
         labelAr: تاريخ التحليق
         type: date
+        notInPast: true
+        startsTerm: true
     requiredDocs:
       - key: civil_aviation_approval
         labelEn: Civil aviation approval
@@ -1015,6 +1068,8 @@ services:
     nameAr: إجازة نص سينمائي أو تلفزيوني
     descriptionEn: For having a film or television script approved before shooting begins.
     descriptionAr: لإجازة نص سينمائي أو تلفزيوني قبل بدء التصوير.
+    keywordsEn: script, movie, series
+    keywordsAr: سيناريو، مسلسل، فيلم
     feeQar: "150.00"
     processingDays: 15
     validityMonths: 24
@@ -1061,6 +1116,8 @@ services:
     nameAr: ترخيص دار عرض سينمائي
     descriptionEn: For running a cinema that shows films to a paying audience.
     descriptionAr: لتشغيل دار تعرض الأفلام للجمهور مقابل تذاكر.
+    keywordsEn: movie theater
+    keywordsAr: صالة
     feeQar: "25000.00"
     processingDays: 30
     validityMonths: 12
@@ -1103,6 +1160,8 @@ services:
     nameAr: إجازة عرض فيلم سينمائي
     descriptionEn: For having a film approved and age-rated before it is shown in public.
     descriptionAr: لإجازة فيلم وتصنيفه عمريًا قبل عرضه على الجمهور.
+    keywordsEn: movie, rating
+    keywordsAr: أفلام، رقابة
     feeQar: "300.00"
     processingDays: 5
     validityMonths: 12
@@ -1155,6 +1214,8 @@ services:
     nameAr: ترخيص توزيع الأفلام السينمائية
     descriptionEn: For supplying films to cinemas, channels or streaming services in Qatar.
     descriptionAr: لتوزيع الأفلام على دور العرض أو القنوات أو منصات البث في قطر.
+    keywordsEn: movie, distributor
+    keywordsAr: فيلم، موزع
     feeQar: "2500.00"
     processingDays: 10
     validityMonths: 12
@@ -1194,6 +1255,8 @@ services:
     nameAr: إجازة إعلان سينمائي
     descriptionEn: For having an advertisement approved before it runs on cinema screens.
     descriptionAr: لإجازة إعلان قبل عرضه على شاشات السينما.
+    keywordsEn: ad, commercial
+    keywordsAr: دعاية
     feeQar: "150.00"
     processingDays: 3
     validityMonths: 6
@@ -1218,6 +1281,8 @@ services:
         labelEn: First screening date
         labelAr: تاريخ أول عرض
         type: date
+        notInPast: true
+        startsTerm: true
     requiredDocs:
       - key: storyboard
         labelEn: Storyboard
@@ -1231,6 +1296,8 @@ services:
     nameAr: ترخيص استوديو للتسجيل الصوتي
     descriptionEn: For a studio that records and mixes music or speech for clients.
     descriptionAr: لاستوديو يسجّل الموسيقى والأصوات ويعالجها لحساب عملائه.
+    keywordsEn: music, audio
+    keywordsAr: ستوديو، أغاني
     feeQar: "2500.00"
     processingDays: 10
     validityMonths: 12
@@ -1267,6 +1334,8 @@ services:
     nameAr: ترخيص استوديو للتصوير الفوتوغرافي
     descriptionEn: For a studio that offers professional photography to the public.
     descriptionAr: لاستوديو يقدّم خدمات التصوير الاحترافي للجمهور.
+    keywordsEn: photographer
+    keywordsAr: مصور، صور
     feeQar: "750.00"
     processingDays: 5
     validityMonths: 12
@@ -1306,6 +1375,8 @@ services:
     nameAr: ترخيص بيع المصنفات السمعية والبصرية
     descriptionEn: For a shop that sells or rents recorded music, films or games.
     descriptionAr: لمحل يبيع أو يؤجر التسجيلات الموسيقية أو الأفلام أو الألعاب.
+    keywordsEn: DVD, CD, shop
+    keywordsAr: أقراص، فيديو، محل
     feeQar: "2500.00"
     processingDays: 7
     validityMonths: 12
@@ -1342,6 +1413,8 @@ services:
     nameAr: التصنيف العمري للعبة إلكترونية
     descriptionEn: For getting a game’s age rating before it goes on sale.
     descriptionAr: للحصول على التصنيف العمري للعبة قبل طرحها للبيع.
+    keywordsEn: rating, gaming
+    keywordsAr: ألعاب
     feeQar: "200.00"
     processingDays: 7
     validityMonths: null
@@ -1393,6 +1466,8 @@ services:
     nameAr: ترخيص ورشة للخط وكتابة اللافتات
     descriptionEn: For a workshop that makes calligraphy, signs and shopfront lettering.
     descriptionAr: لورشة تنفّذ أعمال الخط واللافتات وواجهات المحال.
+    keywordsEn: signs, calligrapher
+    keywordsAr: خطاط، لوحات
     feeQar: "300.00"
     processingDays: 5
     validityMonths: 12
@@ -1430,6 +1505,8 @@ services:
     nameAr: نقل ملكية ترخيص
     descriptionEn: For passing a current licence to another person or company.
     descriptionAr: لنقل ترخيص ساري المفعول إلى شخص آخر أو شركة أخرى.
+    keywordsEn: sell, owner
+    keywordsAr: تنازل، بيع
     feeQar: "0.00"
     processingDays: 7
     validityMonths: null

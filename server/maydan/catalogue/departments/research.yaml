@@ -12,6 +12,8 @@ services:
     nameAr: ترخيص مركز للبحوث والدراسات الثقافية
     descriptionEn: For a centre that carries out and publishes research on culture and heritage.
     descriptionAr: لمركز يُجري البحوث في الثقافة والتراث وينشرها.
+    keywordsEn: think tank
+    keywordsAr: أبحاث
     feeQar: "2000.00"
     processingDays: 20
     validityMonths: 12
@@ -57,6 +59,8 @@ services:
     nameAr: تصريح إجراء دراسة ثقافية ميدانية
     descriptionEn: For researchers who collect interviews or survey answers on a cultural subject.
     descriptionAr: للباحثين الذين يُجرون مقابلات أو استبيانات في موضوع ثقافي.
+    keywordsEn: research, survey
+    keywordsAr: بحث، استبيان
     feeQar: "0.00"
     processingDays: 10
     validityMonths: 6
@@ -86,6 +90,8 @@ services:
         labelEn: Start date
         labelAr: تاريخ البدء
         type: date
+        notInPast: true
+        startsTerm: true
     requiredDocs:
       - key: research_proposal
         labelEn: Research proposal

@@ -12,6 +12,8 @@ services:
     nameAr: ترخيص نادي أعمال رياضي
     descriptionEn: For a privately owned club that offers sport as a business.
     descriptionAr: لنادٍ خاص يقدّم الأنشطة الرياضية على أساس تجاري.
+    keywordsEn: private club, commercial
+    keywordsAr: خاص، تجاري
     feeQar: "15000.00"
     processingDays: 30
     validityMonths: 12
@@ -66,6 +68,8 @@ services:
     nameAr: تأسيس نادٍ رياضي أهلي وإشهاره
     descriptionEn: For a group of founders who want to register a non-profit sports club.
     descriptionAr: لمجموعة من المؤسسين ترغب في إشهار نادٍ رياضي غير ربحي.
+    keywordsEn: new club, establish
+    keywordsAr: نادي، إنشاء
     feeQar: "0.00"
     processingDays: 60
     validityMonths: null
@@ -111,6 +115,8 @@ services:
     nameAr: ترخيص أكاديمية رياضية
     descriptionEn: For an academy that trains players under a structured programme.
     descriptionAr: لأكاديمية تدرّب اللاعبين وفق برنامج منظّم.
+    keywordsEn: football school, training
+    keywordsAr: كرة القدم، تدريب
     feeQar: "5000.00"
     processingDays: 20
     validityMonths: 12
@@ -172,6 +178,8 @@ services:
     nameAr: ترخيص مركز للياقة البدنية
     descriptionEn: For a gym that offers equipment, classes or personal training.
     descriptionAr: لصالة رياضية توفّر الأجهزة أو الحصص أو التدريب الشخصي.
+    keywordsEn: gym, bodybuilding, yoga
+    keywordsAr: جيم، صالة رياضية، نادي صحي
     feeQar: "3000.00"
     processingDays: 15
     validityMonths: 12
@@ -222,6 +230,8 @@ services:
     nameAr: ترخيص مركز لتعليم السباحة
     descriptionEn: For teaching swimming in pools that are supervised by lifeguards.
     descriptionAr: لتعليم السباحة في مسابح يشرف عليها منقذون.
+    keywordsEn: pool
+    keywordsAr: مسبح، حمام سباحة
     feeQar: "3000.00"
     processingDays: 15
     validityMonths: 12
@@ -267,6 +277,8 @@ services:
     nameAr: ترخيص مركز للفنون القتالية والدفاع عن النفس
     descriptionEn: For a centre that teaches combat sports or self-defence.
     descriptionAr: لمركز يدرّب على الرياضات القتالية أو الدفاع عن النفس.
+    keywordsEn: karate, boxing, judo, taekwondo
+    keywordsAr: كاراتيه، ملاكمة، جودو، تايكوندو
     feeQar: "2000.00"
     processingDays: 15
     validityMonths: 12
@@ -310,6 +322,8 @@ services:
     nameAr: ترخيص مركز للفروسية
     descriptionEn: For a centre that stables horses and teaches riding.
     descriptionAr: لمركز يؤوي الخيول ويعلّم ركوبها.
+    keywordsEn: horse riding, stable
+    keywordsAr: خيل، خيول، إسطبل
     feeQar: "5000.00"
     processingDays: 20
     validityMonths: 12
@@ -352,6 +366,8 @@ services:
     nameAr: ترخيص مركز للرياضات البحرية والغوص
     descriptionEn: For offering diving, sailing or other sports at sea.
     descriptionAr: لتقديم أنشطة الغوص أو الإبحار أو غيرها من الرياضات البحرية.
+    keywordsEn: scuba, sailing, jet ski
+    keywordsAr: بحر، قوارب
     feeQar: "4000.00"
     processingDays: 20
     validityMonths: 12
@@ -396,6 +412,8 @@ services:
     nameAr: ترخيص تأجير الملاعب الرياضية
     descriptionEn: For renting pitches or courts to the public by the hour.
     descriptionAr: لتأجير الملاعب للجمهور بالساعة.
+    keywordsEn: padel, football, tennis
+    keywordsAr: ملعب، بادل
     feeQar: "1500.00"
     processingDays: 10
     validityMonths: 12
@@ -435,6 +453,8 @@ services:
     nameAr: ترخيص شركة تسويق رياضي
     descriptionEn: For a company that arranges sponsorship and promotion in sport.
     descriptionAr: لشركة تعمل في الرعاية والترويج في المجال الرياضي.
+    keywordsEn: sponsorship, agent
+    keywordsAr: رعاية
     feeQar: "3000.00"
     processingDays: 15
     validityMonths: 12
@@ -476,6 +496,8 @@ services:
     nameAr: تصريح إقامة بطولة أو سباق رياضي
     descriptionEn: For holding a tournament or a race that the public can enter or watch.
     descriptionAr: لإقامة بطولة أو سباق يشارك فيه الجمهور أو يحضره.
+    keywordsEn: marathon, championship, competition
+    keywordsAr: ماراثون، مسابقة، دوري
     feeQar: "150.00"
     processingDays: 10
     validityMonths: 1
@@ -503,6 +525,8 @@ services:
         labelEn: Start date
         labelAr: تاريخ البدء
         type: date
+        notInPast: true
+        startsTerm: true
       - key: end_date
         labelEn: End date
         labelAr: تاريخ الانتهاء
@@ -534,6 +558,8 @@ services:
     nameAr: ترخيص مزاولة مهنة التدريب الرياضي
     descriptionEn: For working as a coach at a club, an academy or a fitness centre.
     descriptionAr: للعمل مدربًا في نادٍ أو أكاديمية أو مركز للياقة البدنية.
+    keywordsEn: personal trainer
+    keywordsAr: مدرب، مدربة، كابتن
     feeQar: "150.00"
     processingDays: 7
     validityMonths: 24
