@@ -57,7 +57,12 @@ async def _create_licence(
     assert applicant is not None
     department = await session.get_one(Department, application.department_id)
     issued_at = get_now()
-    valid_from = get_term_start(previous_valid_to, get_local_date(issued_at))
+    valid_from = max(
+        [
+            get_term_start(previous_valid_to, get_local_date(issued_at)),
+            *_list_start_dates(definition, application),
+        ]
+    )
     month_count = definition.validity_months
     id_number_row = BilingualRow.from_text(*_ID_NUMBER_LABELS[applicant.id_type], applicant.id_number)
     return Licence(
@@ -77,6 +82,11 @@ async def _create_licence(
         valid_to=get_term_end(valid_from, month_count) if month_count else None,
         renewable=month_count is not None and month_count >= MIN_RENEWABLE_MONTHS,
     )
+
+
+def _list_start_dates(definition: ServiceDefinition, application: Application) -> list[date]:
+    values = (application.values.get(field.key) for field in definition.fields if field.starts_term)
+    return [date.fromisoformat(value) for value in values if isinstance(value, str)]
 
 
 def _get_latest_birth_date(applicant: ApplicantDetails) -> date | None:
