@@ -4,7 +4,8 @@ import type { Schemas } from '../src/api/types';
 
 import { Account, callApi } from './support/Account';
 import { createApplication, SAMPLE_PHOTO_PATH } from './support/applications';
-import { createEvent, createNewsItem, createTitle, openDeepLink, signInEditor } from './support/content';
+import { createEvent, createNewsItem, createTitle, signInEditor } from './support/content';
+import { openDeepLink } from './support/launch';
 import type { Phone } from './support/Phone';
 import { expect, test } from './support/test';
 

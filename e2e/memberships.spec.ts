@@ -34,6 +34,29 @@ test('a parent registers two children, and the rows name them', async ({ openPho
   await expect(phone.getRow('Maha Al-Thani')).toContainText('Submitted');
 });
 
+test("the second child's form has the club's address from the first request", async ({ openPhone }) => {
+  const account = await Account.createApplicant();
+  await createMembership(account, 'submitted');
+  const phone = await openPhone({ account });
+  const firstRequest = phone.page.waitForResponse(/\/applications\/[^/]+$/);
+  await openMembershipForm(phone);
+  await firstRequest;
+
+  await selectClub(phone, 'sadd', 'Al Sadd');
+
+  await expect(phone.getInput('Street')).toHaveValue('840');
+});
+
+test('an earlier photo is offered under the name of its child', async ({ openPhone }) => {
+  const account = await Account.createApplicant();
+  await createMembership(account, 'submitted');
+  const phone = await openPhone({ account });
+
+  await openMembershipForm(phone);
+
+  await expect(phone.getSlot('Member’s photo')).toContainText('Jassim Al-Thani');
+});
+
 test('a second membership of the same club and member is refused', async ({ openPhone }) => {
   const account = await Account.createApplicant();
   await createMembership(account, 'issued');

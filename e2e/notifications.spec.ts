@@ -2,7 +2,7 @@ import type { Review } from '../src/api/types';
 
 import { Account } from './support/Account';
 import { createApplication, RETURN_NOTE } from './support/applications';
-import { openDeepLink, resetPushPrompt } from './support/content';
+import { openDeepLink, resetPushPrompt } from './support/launch';
 import { expect, test } from './support/test';
 
 async function returnApplication(applicationId: string) {

@@ -1,7 +1,7 @@
 import type { Schemas } from '../src/api/types';
 
 import { Account, callApi } from './support/Account';
-import { reinstallApp } from './support/content';
+import { reinstallApp } from './support/launch';
 import { expect, test } from './support/test';
 
 test('the first launch continues with the introduction after the restart into Arabic', async ({

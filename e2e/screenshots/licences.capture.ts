@@ -9,7 +9,12 @@ defineCapture('licences', async ({ openPhone, captureScreen }) => {
   const { t } = phone;
   await phone.tapTab(t('common.tabs.MyLicences'));
   await captureScreen(phone, 'my-licences');
-  for (const state of ['expiresSoon', 'revoked'] as const) {
+  for (const [filter, state] of [
+    ['renewalDue', 'expiresSoon'],
+    ['ended', 'revoked'],
+  ] as const) {
+    await phone.tapTab(t(`licences.filters.${filter}`));
+    await captureScreen(phone, `my-licences-${filter}`);
     await phone.tapRow(t(`licences.states.${state}`));
     await captureScreen(phone, `licence-${state}`);
     await phone.goBack();

@@ -2,7 +2,8 @@ import { LANGUAGE_NAMES } from '../../src/i18n/languages';
 import type { Routes } from '../../src/navigation/routes';
 import { Account, createMobile } from '../support/Account';
 import { createApplication } from '../support/applications';
-import { openDeepLink, reinstallApp, signInEditor } from '../support/content';
+import { signInEditor } from '../support/content';
+import { openDeepLink, reinstallApp } from '../support/launch';
 import type { Phone } from '../support/Phone';
 
 import type { SampleData } from './sampleData';

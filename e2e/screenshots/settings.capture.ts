@@ -1,7 +1,7 @@
 import { LANGUAGE_NAMES } from '../../src/i18n/languages';
 import { Account } from '../support/Account';
 import { createApplication } from '../support/applications';
-import { reinstallApp, resetPushPrompt } from '../support/content';
+import { reinstallApp, resetPushPrompt } from '../support/launch';
 
 import { defineCapture } from './capture';
 

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import type { Schemas } from '../../src/api/types';
 
 import { Account } from './Account';
-import type { Phone } from './Phone';
 
 export function signInEditor(): Promise<Account> {
   return Account.signIn('editor@example.com');
@@ -33,26 +32,4 @@ export async function createEvent(startsAt: string, endsAt: string): Promise<Sch
     startsAt,
     endsAt,
   });
-}
-
-export async function openDeepLink({ page }: Phone, path: string): Promise<void> {
-  await page.evaluate(url => Object.assign(location, { hash: url }).hash, `maydan://${path}`);
-}
-
-/** Restarts the app without any stored state. */
-export async function reinstallApp({ page }: Phone): Promise<void> {
-  await page.goto('/redirect.html');
-  await page.evaluate(() => localStorage.clear());
-  await page.goto('/');
-}
-
-/** Restarts the app as an installation that has not asked for the notification permission. */
-export async function resetPushPrompt({ page }: Phone): Promise<void> {
-  await page.goto('/redirect.html');
-  await page.evaluate(() => {
-    const state = JSON.parse(localStorage.state);
-    state.settings.isPushPromptPending = true;
-    localStorage.state = JSON.stringify(state);
-  });
-  await page.goto('/');
 }

@@ -26,7 +26,7 @@ export function useCompleteAccountStep(params: AccountStepParams): (user: User) 
       const nextStep = getNextAccountStep(user);
       if (nextStep) {
         navigation.replace(nextStep, params);
-      } else if (user.role !== 'applicant') {
+      } else if (params?.nextForm && user.role !== 'applicant') {
         navigation.popToTop();
       } else if (params?.nextForm) {
         navigation.replace('ApplicationForm', params.nextForm);

@@ -61,6 +61,28 @@ describe('My licences', () => {
     expect(await screen.findByText(label)).toBeOnTheScreen();
   });
 
+  it('names what each licence is for', async () => {
+    await openList([createLicence({ subject: 'Souq Books' })]);
+
+    expect(await screen.findByText(/Souq Books/)).toBeOnTheScreen();
+  });
+
+  it('does not warn of the expiry of a renewed licence', async () => {
+    await openList([createLicence({ state: 'expiresSoon', renewal: { status: 'renewed' } })]);
+
+    expect(await screen.findByText('Valid')).toBeOnTheScreen();
+  });
+
+  it("opens on the licences to renew from Home's reminder", async () => {
+    const counts = { returnedCount: 0, awaitingPaymentCount: 0, renewalDueCount: 2 };
+    api.addRoute('get', '/me/action-counts', () => [200, counts]);
+    await renderApp(adapters);
+
+    await pressButton('2 licences to renew');
+
+    expect(await screen.findByRole('tab', { name: 'To renew', selected: true })).toBeOnTheScreen();
+  });
+
   it('stores a licence that was never opened, so that it prints offline', async () => {
     await openList([createLicence()]);
     await waitFor(() => expect(adapters.fileTransfer.downloadFile).toHaveBeenCalled());

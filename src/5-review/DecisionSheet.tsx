@@ -8,6 +8,7 @@ import type { ApplicationStatus, Review } from '../api/types';
 import type { Action } from '../components/ActionBar';
 import { FormFields } from '../components/form/FormFields';
 import { showFieldErrors } from '../components/form/useConfiguredForm';
+import { useUnsentForm } from '../components/form/useUnsentForm';
 import { Hint, Notice, RequestError } from '../components/Notice';
 import { Sheet } from '../components/Sheet';
 import { Text } from '../components/Text';
@@ -20,7 +21,6 @@ import { type UnsentFlag, useUnsentFlags } from './flags';
 import { getUnsentReviewKey, useIsAssignee } from './reviewState';
 import { EMPTY_COMMENT_VALUES, useFormatComment } from './templates/comments';
 import { TemplatePicker } from './templates/TemplatePicker';
-import { useUnsentForm } from './unsent/useUnsentForm';
 import { useAssignActions } from './useAssignActions';
 
 const DECISIONS_BY_STATUS: Partial<Record<ApplicationStatus, Decision>> = {

@@ -6,13 +6,13 @@ import type { FormValues, Review } from '../api/types';
 import type { Action } from '../components/ActionBar';
 import type { FormField } from '../components/form/formField';
 import { FormFields } from '../components/form/FormFields';
+import { useUnsentForm } from '../components/form/useUnsentForm';
 import { Sheet } from '../components/Sheet';
+import { useUnsentInputStore } from '../store/useUnsentInput';
 
 import { getUnsentFlagKey, type ReviewItem } from './flags';
 import { createCommentField, EMPTY_COMMENT_VALUES, hasComment } from './templates/comments';
 import { TemplatePicker } from './templates/TemplatePicker';
-import { useUnsentInputStore } from './unsent/unsentInput';
-import { useUnsentForm } from './unsent/useUnsentForm';
 
 interface FlagSheetProps {
   review: Review;

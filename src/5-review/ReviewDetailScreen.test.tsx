@@ -3,7 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { createFakeAdapters } from '../../dev/testing/fakeAdapters';
 import { createErrorReply } from '../../dev/testing/FakeApi';
 import {
-  advanceTime,
   pressButton,
   pressElement,
   renderApp,
@@ -242,8 +241,6 @@ describe('unsent input', () => {
   }
 
   async function restartAndOpenReview() {
-    // The query cache is written once a second.
-    await advanceTime(5000);
     await restartApp(adapters);
     await navigateToReview();
   }

@@ -7,14 +7,14 @@ import type { Action } from '../components/ActionBar';
 import { QueryPlaceholder, type QueryState } from '../components/QueryView';
 import { Screen } from '../components/Screen';
 import { showErrorToast } from '../components/toast';
+import { UnsentInputGuard } from '../components/UnsentInputGuard';
 import type { ScreenProps } from '../navigation/routes';
+import { useUnsentInputStore } from '../store/useUnsentInput';
 
 import { type DecisionOutcome, DecisionResultView } from './DecisionResultView';
 import { DecisionSheet } from './DecisionSheet';
 import { ReviewContent } from './ReviewContent';
 import { formatReviewTitle, getUnsentReviewKey, useIsAssignee } from './reviewState';
-import { useUnsentInputStore } from './unsent/unsentInput';
-import { UnsentInputGuard } from './unsent/UnsentInputGuard';
 import { useAssignActions } from './useAssignActions';
 
 const DECISION_VARIANTS = [

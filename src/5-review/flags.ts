@@ -1,11 +1,10 @@
-import type { QueryKey } from '@tanstack/react-query';
-
 import type { DocDef, FieldDef, FormValues, Review, Schemas } from '../api/types';
 import { localize } from '../i18n';
+import type { InputKey } from '../store/unsentInputs';
+import { useUnsentInputSelector, useUnsentInputStore } from '../store/useUnsentInput';
 
 import { getUnsentReviewKey } from './reviewState';
 import { type Comment, getComment, hasComment } from './templates/comments';
-import { useUnsentInputSelector, useUnsentInputStore } from './unsent/unsentInput';
 
 /** A field or a document slot of the application. */
 export interface ReviewItem {
@@ -27,7 +26,7 @@ export function findFlag<Flag extends Omit<ReviewItem, 'label'>>(
   return flags.find(flag => flag.target === target && flag.key === key);
 }
 
-export function getUnsentFlagKey(review: Review, { target, key }: ReviewItem): QueryKey {
+export function getUnsentFlagKey(review: Review, { target, key }: ReviewItem): InputKey {
   return [...getUnsentReviewKey(review), target, key];
 }
 

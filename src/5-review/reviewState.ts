@@ -1,9 +1,9 @@
-import type { QueryKey } from '@tanstack/react-query';
 import { t } from 'i18next';
 
 import type { Review, Schemas } from '../api/types';
 import { isolateLeftToRight } from '../i18n/text';
 import { useSignedInUser } from '../store/hooks';
+import type { InputKey } from '../store/unsentInputs';
 
 /** Whether the signed-in reviewer can flag and decide `review`. */
 export function useIsAssignee({ status, reviewerId }: Review): boolean {
@@ -12,7 +12,7 @@ export function useIsAssignee({ status, reviewerId }: Review): boolean {
 }
 
 /** The key prefix of the unsent flags and notes. */
-export function getUnsentReviewKey({ id }: Review): QueryKey {
+export function getUnsentReviewKey({ id }: Review): InputKey {
   return ['review', id];
 }
 

@@ -4,15 +4,12 @@ import type { EventItem } from '../api/content';
 import type { Language } from '../api/types';
 import {
   convertToQatarTime,
+  formatDate,
   formatShortDate,
   formatTime,
   formatUtcFields,
   getCalendarDate,
 } from '../i18n/dates';
-import { LOCALES } from '../i18n/languages';
-import { normalizeDigits } from '../i18n/text';
-
-const LONG_DATE_OPTIONS = { day: 'numeric', month: 'long', year: 'numeric' } as const;
 
 export type Schedule = Pick<EventItem, 'startsAt' | 'endsAt'>;
 
@@ -38,24 +35,17 @@ export function formatSchedule({ startsAt, endsAt }: Schedule): string {
 
 /** `Thursday, 4 March 2027, 19:00` */
 export function formatEventTime(timestamp: string, language: Language): string {
-  const date = formatInLanguage(timestamp, language, { ...LONG_DATE_OPTIONS, weekday: 'long' });
-  const time = formatInLanguage(timestamp, language, { hour: 'numeric', minute: '2-digit' });
-  return t('common.dateAt', { date, time: time.replace(' ', '\u00A0'), lng: language });
+  const date = formatUtcFields(
+    convertToQatarTime(timestamp),
+    { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+    language,
+  );
+  return t('common.dateAt', { date, time: formatTime(timestamp, language), lng: language });
 }
 
 /** `4 March 2027` */
 export function formatPublicationDate(timestamp: string, language: Language): string {
-  return formatInLanguage(timestamp, language, LONG_DATE_OPTIONS);
-}
-
-/** Formats Qatar's local time in `language`, which need not be the app's. */
-function formatInLanguage(
-  timestamp: string,
-  language: Language,
-  options: Intl.DateTimeFormatOptions,
-): string {
-  const formatter = new Intl.DateTimeFormat(LOCALES[language], { ...options, timeZone: 'UTC' });
-  return normalizeDigits(formatter.format(convertToQatarTime(timestamp)));
+  return formatDate(getCalendarDate(timestamp), language);
 }
 
 /** Formats `YYYY-MM`, with the year unless it is the current one. */

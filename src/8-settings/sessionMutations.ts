@@ -10,6 +10,7 @@ import { useAdapters } from '../platform/AdaptersContext';
 import { getUserDirectory } from '../platform/userDirectory';
 import { useAppDispatch } from '../store/hooks';
 import { setUser } from '../store/session';
+import { getInputPath, removeUnsentInputs } from '../store/unsentInputs';
 
 const REVOCATION_TIMEOUT_MS = 3000;
 
@@ -52,6 +53,7 @@ function useClearUserData(userId: string): () => Promise<void> {
     await draftServices?.store.removeAllDrafts();
     await fileStorage.remove(getUserDirectory(userId));
     dispatch(setUser(null));
+    dispatch(removeUnsentInputs(getInputPath(userId)));
     queryClient.removeQueries({ queryKey: getUserQueryKey(userId) });
   };
 }

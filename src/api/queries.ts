@@ -1,4 +1,5 @@
 import {
+  type keepPreviousData,
   type QueryKey,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -17,7 +18,10 @@ import { useUser } from '../store/hooks';
 import type { Page } from './types';
 
 export type QueryOptions<Data> = Omit<UseQueryOptions<Data>, 'queryKey' | 'queryFn'> & { enabled?: boolean };
-type PagedQueryOptions = Pick<QueryOptions<unknown>, 'gcTime' | 'meta'> & { enabled?: boolean };
+type PagedQueryOptions = Pick<QueryOptions<unknown>, 'gcTime' | 'meta'> & {
+  enabled?: boolean;
+  placeholderData?: typeof keepPreviousData;
+};
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 export type Mutation<Result, Variables = void> = UseMutationResult<Result, Error, Variables>;
 

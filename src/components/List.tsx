@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -40,11 +40,19 @@ export function List<Item extends { id: string }>({
   const { t } = useTranslation();
   const dividerProps = useScrollDivider();
   const refreshControl = useRefreshControl(query.refetch);
+  const [isNextPageRequested, setIsNextPageRequested] = useState(false);
+  const { isFetching, fetchNextPage } = query;
 
-  function fetchNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) {
-      query.fetchNextPage?.();
+  // The next page waits for a running refetch, which it would otherwise cancel.
+  useEffect(() => {
+    if (isNextPageRequested && !isFetching) {
+      setIsNextPageRequested(false);
+      fetchNextPage?.();
     }
+  }, [fetchNextPage, isFetching, isNextPageRequested]);
+
+  function requestNextPage(): void {
+    setIsNextPageRequested(query.hasNextPage === true && !query.isFetchingNextPage);
   }
 
   return (
@@ -65,10 +73,10 @@ export function List<Item extends { id: string }>({
         query.isFetchingNextPage ? (
           <Skeleton shape={skeleton} itemCount={1} />
         ) : query.isFetchNextPageError ? (
-          <LinkButton label={t('common.loadMore')} onPress={fetchNextPage} />
+          <LinkButton label={t('common.loadMore')} onPress={requestNextPage} />
         ) : null
       }
-      onEndReached={query.isFetchNextPageError ? undefined : fetchNextPage}
+      onEndReached={query.isFetchNextPageError ? undefined : requestNextPage}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -1,17 +1,17 @@
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
-import type { QueryKey } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 
-import { DiscardGuard } from '../../components/DiscardGuard';
-import type { AppNavigation } from '../../navigation/routes';
+import type { AppNavigation } from '../navigation/routes';
+import type { InputKey } from '../store/unsentInputs';
+import { useUnsentInputSelector, useUnsentInputStore } from '../store/useUnsentInput';
 
-import { useUnsentInputSelector, useUnsentInputStore } from './unsentInput';
+import { DiscardGuard } from './DiscardGuard';
 
 /**
  * Asks before the user leaves a screen with unsent input under `keyPrefix`, and then removes that input.
  * The input stays if a session expiry unmounts the screen, or if a screen above it closes both.
  */
-export function UnsentInputGuard({ keyPrefix }: { keyPrefix: QueryKey }): ReactElement {
+export function UnsentInputGuard({ keyPrefix }: { keyPrefix: InputKey }): ReactElement {
   const navigation = useNavigation<AppNavigation>();
   const route = useRoute();
   const isFocused = useIsFocused();

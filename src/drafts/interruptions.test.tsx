@@ -74,6 +74,15 @@ it('synchronizes a draft that was started offline, and does not submit it', asyn
   await expectCompleteDraftOnServer();
 });
 
+it('is listed with its subject while only this phone has it', async () => {
+  await fillFormOffline();
+  await restartApp(adapters);
+
+  await pressElement('tab', 'My requests');
+
+  expect(await screen.findByText(new RegExp(VALUES.shop_name))).toBeOnTheScreen();
+});
+
 it('survives a killed process', async () => {
   await fillFormOffline();
   await restartApp(adapters);

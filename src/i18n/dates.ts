@@ -29,8 +29,12 @@ export function countDaysUntil(calendarDate: string): number {
 }
 
 /** Formats the UTC fields of `date`. */
-export function formatUtcFields(date: Date, options: Intl.DateTimeFormatOptions): string {
-  const locale = LOCALES[getLanguage()];
+export function formatUtcFields(
+  date: Date,
+  options: Intl.DateTimeFormatOptions,
+  language = getLanguage(),
+): string {
+  const locale = LOCALES[language];
   const cacheKey = JSON.stringify([locale, options]);
   const formatter =
     formatterCache.get(cacheKey) ?? new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
@@ -40,8 +44,12 @@ export function formatUtcFields(date: Date, options: Intl.DateTimeFormatOptions)
 }
 
 /** `4 March 2027` */
-export function formatDate(calendarDate: string): string {
-  return formatUtcFields(new Date(calendarDate), { day: 'numeric', month: 'long', year: 'numeric' });
+export function formatDate(calendarDate: string, language = getLanguage()): string {
+  return formatUtcFields(
+    new Date(calendarDate),
+    { day: 'numeric', month: 'long', year: 'numeric' },
+    language,
+  );
 }
 
 /** `4 March` in the current year, and with the year otherwise. */
@@ -51,8 +59,12 @@ export function formatShortDate(calendarDate: string): string {
     : formatDate(calendarDate);
 }
 
-export function formatTime(timestamp: Timestamp): string {
-  const time = formatUtcFields(convertToQatarTime(timestamp), { hour: 'numeric', minute: '2-digit' });
+export function formatTime(timestamp: Timestamp, language = getLanguage()): string {
+  const time = formatUtcFields(
+    convertToQatarTime(timestamp),
+    { hour: 'numeric', minute: '2-digit' },
+    language,
+  );
   // The no-break space keeps the Arabic day period on the line of its time.
   return time.replace(' ', '\u00A0');
 }

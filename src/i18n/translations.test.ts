@@ -71,7 +71,7 @@ it('has no unused text', () => {
 
 it('has a text for each error code that the server raises', () => {
   const errorPattern =
-    /(?:Conflict|Forbidden|TooManyRequests|Unauthorized|Unprocessable|Upstream)Error\(\s*"(\w+)"/g;
+    /\b(?:Conflict|Forbidden|TooManyRequests|Unauthorized|Unprocessable|Upstream)Error\(\s*"(\w+)"/g;
   const codes = new Set([...serverSource.matchAll(errorPattern)].map(([, code]) => code));
   expect([...codes].filter(code => !englishKeys.includes(`errors.${code}`)).sort()).toEqual(
     UNTRANSLATED_ERROR_CODES,

@@ -7,16 +7,16 @@ import { type ReplyTemplate, useSaveReplyTemplateMutation } from '../../api/revi
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import type { FormField } from '../../components/form/formField';
 import { FormFields } from '../../components/form/FormFields';
+import { getInputStyle } from '../../components/form/getInputStyle';
 import { showFieldErrors } from '../../components/form/useConfiguredForm';
+import { useUnsentForm } from '../../components/form/useUnsentForm';
 import { getText } from '../../components/form/validation';
 import { RequestError } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { showToast } from '../../components/toast';
-import { useUnsentInputStore } from '../unsent/unsentInput';
-import { useUnsentForm } from '../unsent/useUnsentForm';
+import { useUnsentInputStore } from '../../store/useUnsentInput';
 
 import { MAX_COMMENT_LENGTH } from './comments';
-import { getInputStyle } from './getInputStyle';
 
 const TEXT_FIELDS = [
   { key: 'textAr', language: 'ar' },

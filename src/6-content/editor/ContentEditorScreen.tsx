@@ -3,8 +3,6 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { useUnsentInputStore } from '../../5-review/unsent/unsentInput';
-import { UnsentInputGuard } from '../../5-review/unsent/UnsentInputGuard';
 import type { ContentItem, ContentKind } from '../../api/content';
 import { type ContentRequest, useUploadImageMutation } from '../../api/contentEditing';
 import { IconButton } from '../../components/Button';
@@ -13,8 +11,10 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { showToast } from '../../components/toast';
+import { UnsentInputGuard } from '../../components/UnsentInputGuard';
 import { useOpenTab } from '../../components/useOpenTab';
 import type { ContentFilter, ScreenProps } from '../../navigation/routes';
+import { useUnsentInputStore } from '../../store/useUnsentInput';
 import { getEventStatus } from '../schedule';
 
 import { createContentRequest, getFieldGroups } from './contentForm';

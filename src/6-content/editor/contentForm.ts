@@ -1,10 +1,10 @@
 import { t } from 'i18next';
 
-import { getInputStyle } from '../../5-review/templates/getInputStyle';
 import type { ContentItem, ContentKind } from '../../api/content';
 import type { ContentRequest } from '../../api/contentEditing';
 import type { FormValues, Language } from '../../api/types';
 import type { FormField } from '../../components/form/formField';
+import { getInputStyle } from '../../components/form/getInputStyle';
 import { convertToQatarTime, getCalendarDate } from '../../i18n/dates';
 import { SPACING } from '../../theme';
 

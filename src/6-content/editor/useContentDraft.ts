@@ -1,13 +1,13 @@
-import type { QueryKey } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
 
-import { useStoreUnsentInput, useUnsentInputStore } from '../../5-review/unsent/unsentInput';
 import type { ContentItem, ContentKind } from '../../api/content';
 import type { FormValues } from '../../api/types';
 import { type Form, useConfiguredForm } from '../../components/form/useConfiguredForm';
 import { getText } from '../../components/form/validation';
+import type { InputKey } from '../../store/unsentInputs';
+import { useStoreUnsentInput, useUnsentInputStore } from '../../store/useUnsentInput';
 
 import { getFieldGroups, getInitialValues } from './contentForm';
 import type { SelectedImage } from './ImageField';
@@ -23,7 +23,7 @@ interface ContentDraft {
 
 interface ContentDraftState {
   draft: ContentDraft;
-  draftKey: QueryKey;
+  draftKey: InputKey;
   form: Form;
   /** Whether the draft continues an interrupted edit. */
   isRestored: boolean;

@@ -1,14 +1,14 @@
-import type { QueryKey } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 
 import type { FormValues } from '../../api/types';
-import { type Form, useConfiguredForm } from '../../components/form/useConfiguredForm';
+import type { InputKey } from '../../store/unsentInputs';
+import { useStoreUnsentInput, useUnsentInputStore } from '../../store/useUnsentInput';
 
-import { useStoreUnsentInput, useUnsentInputStore } from './unsentInput';
+import { type Form, useConfiguredForm } from './useConfiguredForm';
 
 /** A form that starts from the unsent values under `key`, and stores each change to `initialValues` there. */
 export function useUnsentForm(
-  key: QueryKey,
+  key: InputKey,
   fields: Parameters<typeof useConfiguredForm>[0],
   initialValues: FormValues,
 ): { form: Form; values: FormValues } {
