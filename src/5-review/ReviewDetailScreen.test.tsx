@@ -253,7 +253,6 @@ describe('unsent input', () => {
   it('can be sent after a session expiry', async () => {
     await expireSessionOnReturn();
     await pressButton('Continue with Google');
-    await restartAndOpenReview();
     await pressButton('Return');
     await pressButton('Return request');
     await screen.findByText('Request returned');
@@ -272,6 +271,15 @@ describe('unsent input', () => {
   it('is restored after a restart', async () => {
     await restartAndOpenReview();
     expect(await screen.findByText(/Use the registered name/)).toBeOnTheScreen();
+  });
+
+  it('is deleted on sign-out', async () => {
+    await restartApp(adapters);
+    for (const name of ['Settings', 'Sign out', 'Sign out']) {
+      await pressButton(name);
+    }
+    await screen.findByText('Sign in');
+    expect(await adapters.keyValueStorage.getItem('state')).not.toContain('Use the registered name');
   });
 
   it('is kept after a resubmission', async () => {
