@@ -70,6 +70,8 @@ async def _get_key_set(http_client: httpx2.AsyncClient, jwks_url: str, max_age: 
             response = (await http_client.get(jwks_url)).raise_for_status()
             key_set = KeySet.import_key_set(response.json())
         except (httpx2.HTTPError, JoseError, KeyError, TypeError, ValueError) as error:
-            raise UpstreamError("provider_unavailable", f"jwks_url={jwks_url} returned no key set") from error
+            raise UpstreamError(
+                "provider_unavailable", f"reading jwks_url={jwks_url} failed with {type(error).__name__}"
+            ) from error
         cache_entry = _key_set_cache[jwks_url] = (key_set, get_now())
     return cache_entry[0]
