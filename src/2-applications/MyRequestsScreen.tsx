@@ -80,7 +80,14 @@ export function MyRequestsScreen({ navigation, route }: ScreenProps<'MyRequests'
         selectedKey={filter}
         onSelect={key => navigation.setParams({ filter: key })}
       />
-      <List skeleton="cards" query={query} items={items} renderItem={renderItem} emptyState={emptyState} />
+      <List
+        key={filter}
+        skeleton="cards"
+        query={query}
+        items={items}
+        renderItem={renderItem}
+        emptyState={emptyState}
+      />
     </Screen>
   );
 }

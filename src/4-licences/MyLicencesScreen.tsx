@@ -53,6 +53,7 @@ export function MyLicencesScreen({ navigation, route }: ScreenProps<'MyLicences'
         onSelect={key => navigation.setParams({ filter: key })}
       />
       <List
+        key={filter}
         skeleton="cards"
         query={query}
         items={query.data}
