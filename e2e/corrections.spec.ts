@@ -65,7 +65,7 @@ test('a new draft takes an earlier document without an upload', async ({ openPho
   await phone.openService(SERVICE_NAME);
   await phone.tapButton('Apply');
   const slot = phone.getSlot('Lease');
-  await expect(slot.getByText(/^For .Corniche Copy Centre. · Added [0-9]+ \w+ [0-9]{4}$/)).toBeVisible();
+  await expect(slot.getByText(/^For .Corniche Copy Centre.\sAdded [0-9]+ \w+ [0-9]{4}$/)).toBeVisible();
   await slot.getByRole('button', { name: 'Use', exact: true }).click();
   await expect(slot.getByRole('button', { name: 'Replace' })).toBeVisible();
 

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import uniqBy from 'lodash/uniqBy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,9 +7,9 @@ import { useApplicationsQuery } from '../api/applications';
 import { CardList } from '../components/Card';
 import { Row } from '../components/Row';
 import { type DraftSummary, useDeviceDrafts } from '../drafts/useDeviceDrafts';
+import { localize } from '../i18n';
 import { formatTimestamp } from '../i18n/dates';
-
-import { formatApplicationTitle } from './catalogue';
+import { isolateText } from '../i18n/text';
 
 export function useDraftSummaries(): DraftSummary[] {
   const serverDrafts = useApplicationsQuery('drafts').data ?? [];
@@ -28,8 +29,11 @@ export function DraftList({ drafts, onOpen }: DraftListProps): ReactElement {
         <Row
           key={draft.id}
           icon="create-outline"
-          title={formatApplicationTitle(draft)}
-          subtitle={t('common.savedAt', { time: formatTimestamp(draft.updatedAt) })}
+          title={localize(draft, 'serviceName')}
+          subtitle={compact([
+            draft.subject && isolateText(draft.subject),
+            t('common.savedAt', { time: formatTimestamp(draft.updatedAt) }),
+          ]).join('\n')}
           onPress={() => onOpen(draft.id)}
         />
       ))}

@@ -3,8 +3,6 @@ import { t } from 'i18next';
 import type { Catalogue } from '../api/catalogue';
 import type { Department, DocDef, Service } from '../api/types';
 import type { IconName } from '../components/Icon';
-import { localize } from '../i18n';
-import { isolateText } from '../i18n/text';
 
 export function getDepartmentIcon(department: Department): IconName {
   return department.icon as IconName;
@@ -20,16 +18,6 @@ export function describeDepartment(catalogue: Catalogue, departmentId: string): 
   return services.length === 1 && services[0]?.kind === 'membership'
     ? t('catalogue.registerOrRenew')
     : t('catalogue.serviceCount', { count: services.length });
-}
-
-/** The service's name, followed by what the application is for. */
-export function formatApplicationTitle(application: {
-  serviceNameAr: string;
-  serviceNameEn: string;
-  subject: string | null;
-}): string {
-  const serviceName = localize(application, 'serviceName');
-  return application.subject ? `${serviceName} · ${isolateText(application.subject)}` : serviceName;
 }
 
 export function acceptsPhotos(slot: DocDef): boolean {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { Application } from '../api/types';
 import { LinkButton } from '../components/Button';
@@ -11,6 +12,7 @@ import { isEditable } from '../drafts/draft';
 import { useDraftServices } from '../drafts/DraftsProvider';
 import { useDraftSelector } from '../drafts/hooks';
 import { isolateText } from '../i18n/text';
+import { SPACING } from '../theme';
 
 import { AnswerList } from './AnswerList';
 import { listChangedFields } from './answers';
@@ -29,18 +31,24 @@ export function UnsentChanges({ application }: { application: Application }): Re
   }
   return (
     <Notice tone="warning" title={t('applications.unsent.title')} message={t('applications.unsent.message')}>
-      {fields.length > 0 && <AnswerList fields={fields} values={draft.values} />}
-      {attachments.length > 0 && (
-        <CardList>
-          {attachments.map(({ storedName, name, mime }) => (
-            <Row key={storedName} icon={getFileIcon(mime)} tone="neutral" title={isolateText(name)} />
-          ))}
-        </CardList>
-      )}
-      <LinkButton
-        label={t('applications.unsent.discard')}
-        onPress={() => store.removeDraft(draft.id).catch(showErrorToast)}
-      />
+      <View style={styles.changes}>
+        {fields.length > 0 && <AnswerList fields={fields} values={draft.values} />}
+        {attachments.length > 0 && (
+          <CardList>
+            {attachments.map(({ storedName, name, mime }) => (
+              <Row key={storedName} icon={getFileIcon(mime)} tone="neutral" title={isolateText(name)} />
+            ))}
+          </CardList>
+        )}
+        <LinkButton
+          label={t('applications.unsent.discard')}
+          onPress={() => store.removeDraft(draft.id).catch(showErrorToast)}
+        />
+      </View>
     </Notice>
   );
 }
+
+const styles = StyleSheet.create({
+  changes: { gap: SPACING.sm, marginTop: SPACING.sm, marginBottom: -SPACING.sm },
+});

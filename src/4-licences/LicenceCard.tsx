@@ -1,5 +1,3 @@
-import compact from 'lodash/compact';
-import uniq from 'lodash/uniq';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,6 +17,7 @@ import { LicenceStateChip } from './LicenceStateChip';
 export function LicenceCard({ licence }: { licence: Licence }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const subject = licence.subject ?? licence.holderName;
   return (
     <BrandCard style={styles.card}>
       <View style={styles.header}>
@@ -32,11 +31,12 @@ export function LicenceCard({ licence }: { licence: Licence }): ReactElement {
         <Text variant="heading" color="onBrand">
           {localize(licence, 'serviceName')}
         </Text>
-        {uniq(compact([licence.subject, licence.holderName])).map(name => (
-          <Text key={name} color="onBrand">
-            {isolateText(name)}
+        <Text color="onBrand">{isolateText(subject)}</Text>
+        {subject !== licence.holderName && (
+          <Text variant="caption" color="onBrandSecondary">
+            {t('licences.issuedTo', { name: isolateText(licence.holderName) })}
           </Text>
-        ))}
+        )}
       </View>
       <View style={styles.footer}>
         <View style={styles.details}>

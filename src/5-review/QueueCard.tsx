@@ -18,7 +18,6 @@ export function QueueCard({ item, onPress }: { item: QueueItem; onPress(): void 
   const { status, reviewerId, reviewerName, memberName } = item;
   const isDecided = status !== 'submitted' && status !== 'underReview';
   const isAssignedToUser = reviewerId === user.id;
-  const serviceName = localize(item, 'serviceName');
   const time = formatTimestamp((isDecided ? item.decidedAt : item.submittedAt) ?? item.updatedAt);
   const detailLines = [`${isolateText(item.applicantName)} · ${upperFirst(time)}`];
   if (reviewerName && !isAssignedToUser) {
@@ -42,7 +41,8 @@ export function QueueCard({ item, onPress }: { item: QueueItem; onPress(): void 
           </>
         )
       }
-      title={memberName ? `${serviceName} · ${isolateText(memberName)}` : serviceName}
+      title={localize(item, 'serviceName')}
+      subject={memberName}
       detail={detailLines.join('\n')}
       onPress={onPress}
     />

@@ -27,6 +27,15 @@ export function useUpload(slot: Slot): Upload | undefined {
   return useSyncExternalStore(uploads.subscribe, () => uploads.get(getSlotId(slot)));
 }
 
+export function useHasFailedUpload(draftId: string): boolean {
+  const { store, uploader } = useDraftServices();
+  return useSyncExternalStore(uploader.uploads.subscribe, () =>
+    Object.keys(store.drafts.get(draftId)?.attachments ?? {}).some(
+      docKey => uploader.uploads.get(getSlotId({ draftId, docKey }))?.state === 'failed',
+    ),
+  );
+}
+
 export function useReuseDocumentMutation(draftId: string): Mutation<void, ApplicationDocument> {
   const { uploader } = useDraftServices();
   return useUserMutation(source => uploader.reuseDocument({ draftId, docKey: source.docKey }, source.id));

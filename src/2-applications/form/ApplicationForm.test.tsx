@@ -106,6 +106,15 @@ describe('a document', () => {
     expect(await screen.findByText(/lease\.pdf/)).toBeOnTheScreen();
   });
 
+  it('is reported as only on this phone after a failure', async () => {
+    await openDraft({ documents: [] });
+    api.addRoute('post', '/applications/*/documents', () => createErrorReply(500, 'internal_error'));
+
+    await pressButton('Files');
+
+    expect(await screen.findByText('On this phone')).toBeOnTheScreen();
+  });
+
   it('is refused with the cause', async () => {
     await openDraft({ documents: [] });
     api.addRoute('post', '/applications/*/documents', () => createErrorReply(422, 'file_password_protected'));

@@ -6,7 +6,7 @@ import { useIsOnline } from '../../api/useIsOnline';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { hasUnsentChanges } from '../../drafts/draft';
-import { useDraftSelector, useSynchronizationError } from '../../drafts/hooks';
+import { useDraftSelector, useHasFailedUpload, useSynchronizationError } from '../../drafts/hooks';
 import { SPACING } from '../../theme';
 
 const INDICATORS = {
@@ -19,12 +19,13 @@ export function SaveIndicator({ draftId }: { draftId: string }): ReactElement | 
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const error = useSynchronizationError(draftId);
+  const hasFailedUpload = useHasFailedUpload(draftId);
   const isUnsent = useDraftSelector(draftId, draft => draft !== undefined && hasUnsentChanges(draft));
   const isOnServer = useDraftSelector(draftId, draft => typeof draft?.baseVersion === 'number');
   if (!isUnsent && !isOnServer) {
     return null;
   }
-  const state = !isUnsent ? 'saved' : isOnline && !error ? 'saving' : 'onDevice';
+  const state = !isUnsent ? 'saved' : isOnline && !error && !hasFailedUpload ? 'saving' : 'onDevice';
   return (
     <View style={styles.indicator}>
       <Icon name={INDICATORS[state].icon} size={16} color={INDICATORS[state].color} />

@@ -43,7 +43,7 @@ export function RenewalSheet({ onClose }: { onClose(): void }): ReactElement {
           icon={renewalOpen ? 'refresh-outline' : 'time-outline'}
           tone={renewalOpen ? 'brand' : 'neutral'}
           title={isolateText(memberName)}
-          subtitle={`${localize(membership, 'clubName')} · ${renewalOpen ? describeExpiry(validTo) : t('applications.membership.opensOn', { date: formatDate(renewalOpensOn) })}`}
+          subtitle={`${localize(membership, 'clubName')}\n${renewalOpen ? describeExpiry(validTo) : t('applications.membership.opensOn', { date: formatDate(renewalOpensOn) })}`}
           trailing={
             renewal.isPending &&
             renewal.variables === licenceId && (

@@ -68,6 +68,6 @@ function AddressField({ field, path }: FieldProps): ReactElement {
 const styles = StyleSheet.create({
   fields: { gap: SPACING.lg },
   address: { gap: SPACING.xs },
-  parts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  parts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md, marginTop: SPACING.xs },
   part: { flexGrow: 1, flexBasis: '40%' },
 });
