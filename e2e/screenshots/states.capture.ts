@@ -12,7 +12,8 @@ import { type ScreenName, SCREENS } from './screens';
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 const SERVER_ERROR = { code: 'internal_error', correlationId: '7F3A9C1E5B2D' };
-const FREE_TEXT_KEY = /(name|Name|title|label|venue|text)(Ar|En)$|[a-z]Name$|^(note|reviewerNote|comment)$/;
+const FREE_TEXT_KEY =
+  /(name|Name|title|label|venue|text)(Ar|En)$|[a-z]Name$|^(note|reviewerNote|comment|subject)$/;
 
 test.describe.configure({ mode: 'parallel' });
 

@@ -114,7 +114,7 @@ function RowDrawing({ label, icon, tone, statusIcon }: RowDrawingProps): ReactEl
 
 const styles = StyleSheet.create({
   frame: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  drawing: { width: '85%', gap: SPACING.sm },
+  drawing: { width: '100%', maxWidth: 272, gap: SPACING.sm },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -60,11 +60,9 @@ export function formatShortDate(calendarDate: string): string {
 }
 
 export function formatTime(timestamp: Timestamp, language = getLanguage()): string {
-  const time = formatUtcFields(
-    convertToQatarTime(timestamp),
-    { hour: 'numeric', minute: '2-digit' },
-    language,
-  );
+  // English has a 24-hour clock, where `6:00` could be read as the evening.
+  const hour = language === 'en' ? '2-digit' : 'numeric';
+  const time = formatUtcFields(convertToQatarTime(timestamp), { hour, minute: '2-digit' }, language);
   // The no-break space keeps the Arabic day period on the line of its time.
   return time.replace(' ', '\u00A0');
 }

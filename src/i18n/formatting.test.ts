@@ -38,7 +38,7 @@ describe('in English', () => {
   beforeAll(() => initializeI18n('en'));
 
   it("shows a timestamp in Qatar's time", () => {
-    expect(formatTimestamp('2027-01-09T21:15:00Z')).toMatch(/^today, 0?0:15$/);
+    expect(formatTimestamp('2027-01-09T21:15:00Z')).toBe('today, 00:15');
   });
 
   it('subtracts amounts exactly', () => {

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../theme';
 import { Text } from '../Text';
@@ -10,6 +10,8 @@ import { FieldLabel, type FieldProps } from './FieldFrame';
 import type { FormField } from './formField';
 import { SelectField } from './SelectField';
 import { TextField } from './TextField';
+
+const MIN_PART_WIDTH = 110;
 
 export interface FormFieldsProps {
   fields: FormField[];
@@ -48,6 +50,7 @@ function Field(props: FieldProps): ReactElement {
 }
 
 function AddressField({ field, path }: FieldProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View role="group" aria-label={field.label} style={styles.address}>
       <FieldLabel field={field} />
@@ -56,7 +59,7 @@ function AddressField({ field, path }: FieldProps): ReactElement {
       </Text>
       <View style={styles.parts}>
         {field.parts?.map(part => (
-          <View key={part.key} style={styles.part}>
+          <View key={part.key} style={[styles.part, { minWidth: MIN_PART_WIDTH * fontScale }]}>
             <TextField field={part} path={`${path}.${part.key}`} isPart />
           </View>
         ))}
