@@ -46,7 +46,8 @@ def is_renewal_due() -> ColumnElement[bool]:
     return and_(
         Licence.renewable,
         Licence.revoked_at.is_(None),
-        Licence.valid_to.between(today - window, today + window),
+        # With `valid_to`, a prepared statement for one owner also scans that column's index of all owners.
+        Licence.expiry_sort_key.between(today - window, today + window),
         has_active_service.correlate(Licence),
         ~has_submitted_renewal.correlate(Licence),
     )
