@@ -10,6 +10,7 @@ import { Account, callApi } from './Account';
 export const DEFAULT_SERVICE_CODE = 'PUB-15';
 export const SAMPLE_PDF_PATH = path.join(__dirname, '../files/lease.pdf');
 export const SAMPLE_PHOTO_PATH = path.join(__dirname, '../files/photo.jpg');
+export const NEXT_YEAR = new Date().getFullYear() + 1;
 export const RETURN_NOTE = 'The last page of the lease is missing.';
 
 type TargetStatus =
@@ -119,7 +120,7 @@ function createSampleValue(field: FieldDef): string | Record<string, string> | u
   const sampleValues = {
     text: 'Corniche Copy Centre',
     number: String(field.minimum + 3),
-    date: '2030-03-04',
+    date: `${NEXT_YEAR}-03-04`,
     select: field.options[0]?.key,
     address: { zone: '55', street: '840', building: '12' },
   };

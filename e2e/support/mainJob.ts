@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import type { Service } from '../../src/api/types';
 
 import { Account, createEmail, createMobile, readMobileCode } from './Account';
-import { getService, SAMPLE_PDF_PATH, SAMPLE_PHOTO_PATH } from './applications';
+import { getService, NEXT_YEAR, SAMPLE_PDF_PATH, SAMPLE_PHOTO_PATH } from './applications';
 import type { Phone } from './Phone';
 
 /** Called at each screen of the flow. */
@@ -64,7 +64,7 @@ async function submitApplication(
   for (const field of service.fields) {
     const label = phone.localize(field, 'label');
     if (field.type === 'date') {
-      await phone.selectDate(label, '2030-03-04');
+      await phone.selectDate(label, `${NEXT_YEAR}-03-04`);
     } else if (field.type === 'address') {
       for (const part of field.parts.filter(({ required }) => required)) {
         await phone.getInput(phone.localize(part, 'label')).fill('55');

@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import type { Application, Review, Schemas } from '../../src/api/types';
 
 import { Account } from './Account';
-import { createApplication, SAMPLE_PHOTO_PATH } from './applications';
+import { createApplication, NEXT_YEAR, SAMPLE_PHOTO_PATH } from './applications';
 import type { Phone } from './Phone';
 
 /** Six fields and four document slots. */
@@ -34,7 +34,7 @@ export async function createResubmission(applicant: Account): Promise<Applicatio
   await applicant.request('POST', `/applications/${id}/documents`, form);
   const { version } = await applicant.request<Application>('PUT', `/applications/${id}/values`, {
     version: returned.version,
-    values: { ...values, opening_date: '2030-03-11' },
+    values: { ...values, opening_date: `${NEXT_YEAR}-03-11` },
   });
   return applicant.request('POST', `/applications/${id}/submit`, { version });
 }
