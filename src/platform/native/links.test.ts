@@ -8,8 +8,14 @@ jest.mock('react-native-restart', () => ({ restart: jest.fn(), getReason: jest.f
 
 const listener = jest.fn();
 
+it('passes the URL to the system', async () => {
+  await links.openUrl('tel:+97400000000');
+
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:+97400000000');
+});
+
 it('rejects when no app handles the URL', async () => {
-  Linking.openURL.mockRejectedValue(new Error('no handler'));
+  Linking.openURL.mockRejectedValueOnce(new Error('no handler'));
   await expect(links.openUrl('tel:+97400000000')).rejects.toThrow('no handler');
 });
 
